@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { bboxSchema, geometrySchema, positionSchema } from './geoSchemas.js';
+
+const regionSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  country: z.string().length(2),
+  bbox: bboxSchema,
+  packageUrl: z.string(),
+  packageBytes: z.int(),
+  version: z.int(),
+  freeOffer: z.boolean(),
+  productId: z.string().nullable(),
+  dataDate: z.iso.date(),
+  centre: positionSchema,
+});
+
+const tourSchema = z.object({
+  id: z.string(),
+  regionId: z.string(),
+  type: z.enum(['expert', 'signposted']),
+  name: z.string(),
+  description: z.string(),
+  descriptions: z.object({ de: z.string(), en: z.string() }),
+  lengthKm: z.number(),
+  ascentM: z.int().nullable(),
+  descentM: z.int().nullable(),
+  geometry: geometrySchema,
+  segmentStarts: z.array(z.int()),
+});
+
+export const catalogueEndpoint = {
+  method: 'get',
+  path: '/catalogue',
+  query: z.object({ regionIds: z.string().optional() }),
+  response: z.object({ regions: z.array(regionSchema), tours: z.array(tourSchema) }),
+  timeoutMs: 30_000,
+};
