@@ -1,8 +1,14 @@
 import { z } from 'zod';
 import { bboxSchema, geometrySchema, positionSchema } from './geoSchemas.js';
 
+// An id becomes part of file names and addresses, on the server and on the phone.
+export const regionIdSchema = z
+  .string()
+  .max(60)
+  .regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'must be lower-case letters and digits, joined by hyphens');
+
 const regionSchema = z.object({
-  id: z.string(),
+  id: regionIdSchema,
   name: z.string(),
   country: z.string().length(2),
   bbox: bboxSchema,
