@@ -1,0 +1,86 @@
+import { useImperativeHandle, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStartView } from '../../data/map/useStartView.js';
+import { mapColors } from '../../theme/mapColors.js';
+import { usePanelOverlap } from '../MapWithPanel.js';
+import { toPosition } from './coordinates.js';
+import { createTapRouter } from './createTapRouter.js';
+import { MapCameraContext, MapTapsContext, MapViewContext, useMaps } from './mapContext.js';
+import { MapFoot } from './MapFoot.js';
+import { Overview } from './Overview.js';
+import { TileLayers } from './TileLayers.js';
+import { useCamera } from './useCamera.js';
+
+/**
+ * The map, with its tiles, scale bar and attribution. Its children are lines, pins and circles.
+ * `overlay` is ordinary views that lie over it and may use its hooks. `padding` is what the screen
+ * covers of it; the foot that a MapWithPanel hides is counted without being named.
+ */
+export function CycleMap({
+  ref,
+  initialView,
+  padding,
+  isTurnable = false,
+  onPress,
+  onLongPress,
+  onPan,
+  onViewChange,
+  overlay,
+  children,
+}) {
+  const { t } = useTranslation();
+  const { MapView, viewProps } = useMaps();
+  const startView = useStartView();
+  const hiddenFootDp = Math.max(usePanelOverlap(), padding?.bottom ?? 0);
+  const [taps] = useState(createTapRouter);
+  const { camera, view, handleLayout, nativeMapProps } = useCamera({
+    initialView: initialView ?? startView,
+    padding: { ...padding, bottom: hiddenFootDp },
+    onPan,
+    onViewChange,
+  });
+  useImperativeHandle(ref, () => camera, [camera]);
+
+  // Apple's map may ignore the camera's heading unless the rotate gesture is on too.
+  const canTurn = isTurnable || view.heading !== 0;
+
+  const handlePress = ({ nativeEvent }) =>
+    taps.route(toPosition(nativeEvent.coordinate), view.metresPerDp, onPress);
+  const handleLongPress = ({ nativeEvent }) => onLongPress?.(toPosition(nativeEvent.coordinate));
+
+  return (
+    <MapCameraContext value={camera}>
+      <MapViewContext value={view}>
+        <MapTapsContext value={taps}>
+          <View style={styles.frame} onLayout={handleLayout}>
+            <MapView
+              {...viewProps}
+              {...nativeMapProps}
+              testID="map"
+              accessibilityLabel={t('map.label')}
+              style={StyleSheet.absoluteFill}
+              userInterfaceStyle="light"
+              rotateEnabled={canTurn}
+              pitchEnabled={false}
+              showsCompass={false}
+              onPress={handlePress}
+              onLongPress={handleLongPress}
+            >
+              <TileLayers>
+                <Overview />
+                {children}
+              </TileLayers>
+            </MapView>
+            <MapFoot bottom={hiddenFootDp} />
+            {overlay}
+          </View>
+        </MapTapsContext>
+      </MapViewContext>
+    </MapCameraContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden', backgroundColor: mapColors.paper },
+});

@@ -1,0 +1,59 @@
+import { distanceM, nearestOnStep } from '@radblatt/shared/geo/distance.js';
+
+const LINE_REACH_DP = 16;
+const PIN_ECHO_REACH_DP = 48;
+const PIN_ECHO_MS = 600;
+
+function distanceToLineM(position, segments) {
+  let nearestM = Infinity;
+  for (const segment of segments) {
+    for (let index = 1; index < segment.length; index++) {
+      const { offM } = nearestOnStep(position, segment[index - 1], segment[index]);
+      nearestM = Math.min(nearestM, offM);
+    }
+  }
+  return nearestM;
+}
+
+/**
+ * Gives each tap to exactly one receiver. The native maps report a tap on a line to the map as
+ * well, each in its own way, so lines are hit-tested here. iOS can also echo a tap on a pin to the
+ * map, once it has ruled out a double tap.
+ */
+export function createTapRouter() {
+  const lines = new Set();
+  let lastPinTap = null;
+
+  function isEchoOfPin(position, metresPerDp) {
+    return (
+      lastPinTap !== null &&
+      Date.now() - lastPinTap.time < PIN_ECHO_MS &&
+      distanceM(position, lastPinTap.position) < PIN_ECHO_REACH_DP * metresPerDp
+    );
+  }
+
+  function nearestLine(position, metresPerDp) {
+    const linesInReach = [...lines]
+      .map(line => ({ line, offM: distanceToLineM(position, line.segments) }))
+      .filter(({ offM }) => offM <= LINE_REACH_DP * metresPerDp);
+    return linesInReach.sort((one, other) => one.offM - other.offM)[0]?.line;
+  }
+
+  return {
+    /** Takes `{segments, onPress}`, and returns the function that removes it. */
+    addLine(line) {
+      lines.add(line);
+      return () => lines.delete(line);
+    },
+
+    notePinTap(position) {
+      lastPinTap = { position, time: Date.now() };
+    },
+
+    route(position, metresPerDp, onMapPress) {
+      if (isEchoOfPin(position, metresPerDp)) return;
+      const receive = nearestLine(position, metresPerDp)?.onPress ?? onMapPress;
+      receive?.(position);
+    },
+  };
+}

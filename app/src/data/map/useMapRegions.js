@@ -1,0 +1,2 @@
+const NONE = [];
+export const useUsableRegions = () => NONE;

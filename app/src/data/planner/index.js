@@ -1,0 +1,4 @@
+// STARTER
+export const plannerReducers = {};
+
+export const startPlanner = () => async () => {};

@@ -1,0 +1,5 @@
+import { CycleMap } from '../components/map/CycleMap.js';
+
+export function MapScreen() {
+  return <CycleMap />;
+}

@@ -1,0 +1,53 @@
+import {
+  toBbox,
+  toCoordinate,
+  toPosition,
+  toRegion,
+} from '@radblatt/app/src/components/map/coordinates.js';
+import { linear } from 'ol/easing.js';
+import { fromLonLat, toLonLat, transformExtent } from 'ol/proj.js';
+
+const DEGREES = 'EPSG:4326';
+const MERCATOR = 'EPSG:3857';
+const DEGREES_PER_RADIAN = 180 / Math.PI;
+
+export function readCamera(canvas) {
+  const view = canvas.getView();
+  return {
+    centre: toLonLat(view.getCenter()),
+    zoom: view.getZoom(),
+    heading: (((-view.getRotation() * DEGREES_PER_RADIAN) % 360) + 360) % 360,
+  };
+}
+
+export const readRegion = canvas =>
+  toRegion(transformExtent(canvas.getView().calculateExtent(), MERCATOR, DEGREES));
+
+/** The methods of a react-native-maps ref. */
+export function createNativeCamera(canvas) {
+  const view = canvas.getView();
+
+  return {
+    animateToRegion(region, duration) {
+      canvas.updateSize();
+      view.cancelAnimations();
+      view.setRotation(0);
+      view.fit(transformExtent(toBbox(region), DEGREES, MERCATOR), { duration });
+    },
+
+    animateCamera({ center, heading }, { duration }) {
+      view.cancelAnimations();
+      view.animate({
+        center: center && fromLonLat(toPosition(center)),
+        rotation: heading === undefined ? undefined : -heading / DEGREES_PER_RADIAN,
+        easing: linear,
+        duration,
+      });
+    },
+
+    async getCamera() {
+      const { centre, zoom, heading } = readCamera(canvas);
+      return { center: toCoordinate(centre), zoom, heading };
+    },
+  };
+}
