@@ -1,0 +1,67 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import MapIcon from 'lucide-react-native/icons/map';
+import Route from 'lucide-react-native/icons/route';
+import Settings from 'lucide-react-native/icons/settings';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MapScreen } from '../screens/MapScreen.js';
+import { SettingsScreen } from '../screens/SettingsScreen.js';
+import { StoreScreen } from '../screens/StoreScreen.js';
+import { ToursScreen } from '../screens/ToursScreen.js';
+import { colors, sizes } from '../theme/index.js';
+import { ScreenBoundary } from './ScreenBoundary.js';
+
+const BAR_HEIGHT = 60;
+
+const TABS = [
+  { name: 'Map', component: MapScreen, Icon: MapIcon },
+  { name: 'Tours', component: ToursScreen, Icon: Route },
+  { name: 'Store', component: StoreScreen, Icon: ShoppingBag },
+  { name: 'Settings', component: SettingsScreen, Icon: Settings },
+];
+
+const Tab = createBottomTabNavigator();
+
+export function Tabs() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Tab.Navigator
+      screenLayout={ScreenBoundary}
+      // Android's map view loses its overlays when it is detached and attached again.
+      detachInactiveScreens={false}
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.white,
+        tabBarInactiveTintColor: colors.restingTab,
+        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + insets.bottom }],
+        tabBarLabelStyle: styles.label,
+        tabBarAllowFontScaling: false,
+      }}
+    >
+      {TABS.map(({ name, component, Icon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(`common.tabs.${name}`),
+            tabBarAccessibilityLabel: t(`common.tabs.${name}`),
+            tabBarButtonTestID: `tab-${name}`,
+            tabBarIcon: ({ color, focused }) => (
+              <Icon color={color} size={sizes.icon} strokeWidth={focused ? 2.4 : 1.8} />
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: colors.ink, borderTopColor: colors.inkRaised },
+  label: { fontSize: 13, lineHeight: 16, fontWeight: '600', letterSpacing: -0.2 },
+});
