@@ -1,5 +1,7 @@
 import pg from 'pg';
 
+const KEEP_ALIVE_MS = 10_000;
+
 /**
  * A pool that outlives a database restart. `options` are those of `pg.Pool`.
  *
@@ -8,7 +10,12 @@ import pg from 'pg';
  * the connection when it is next needed.
  */
 export function createPool(databaseUrl, { onLostConnection = () => {}, ...options } = {}) {
-  const pool = new pg.Pool({ connectionString: databaseUrl, keepAlive: true, ...options });
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
+    ...options,
+  });
   pool.on('error', onLostConnection);
   pool.on('acquire', client => client.on('error', onLostConnection));
   pool.on('release', (_error, client) => client.off('error', onLostConnection));
