@@ -1,0 +1,24 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { selectSettings } from '../settings/settingsSlice.js';
+import { locateRider, toggleHeadingUp } from './locationAccess.js';
+import { selectHeadingDeg, selectIsFollowing, selectPosition } from './positionSlice.js';
+
+const selectIsHeadingUp = state => selectSettings(state).headingUp;
+
+export function useFollowMode() {
+  const dispatch = useDispatch();
+  return {
+    isFollowing: useSelector(selectIsFollowing),
+    isHeadingUp: useSelector(selectIsHeadingUp),
+    locate: () => dispatch(locateRider({ isApproximateEnough: true })),
+    toggleHeadingUp: () => dispatch(toggleHeadingUp()),
+  };
+}
+
+/** Where a map that follows the rider looks, and which direction is up. Either may be null. */
+export function useFollowedView() {
+  return {
+    position: useSelector(selectPosition),
+    headingDeg: useSelector(state => (selectIsHeadingUp(state) ? selectHeadingDeg(state) : 0)),
+  };
+}
