@@ -1,0 +1,26 @@
+const DIRECTIONS = new Map([
+  ['yes', 1],
+  ['true', 1],
+  ['1', 1],
+  ['-1', -1],
+  ['reverse', -1],
+  ['no', 0],
+]);
+const CYCLEWAY_KEYS = ['cycleway', 'cycleway:left', 'cycleway:right', 'cycleway:both'];
+
+function hasContraflow(tags, carDirection) {
+  return CYCLEWAY_KEYS.some(key => {
+    const direction = DIRECTIONS.get(tags[`${key}:oneway`]) ?? carDirection;
+    return tags[key]?.startsWith('opposite') || direction !== carDirection;
+  });
+}
+
+/** The direction in which bicycles may ride: 1 along the way, -1 against it, 0 both. */
+export function bicycleOneway(tags) {
+  const ownDirection = DIRECTIONS.get(tags['oneway:bicycle']);
+  if (ownDirection !== undefined) return ownDirection;
+
+  const isRoundabout = tags.junction === 'roundabout' || tags.junction === 'circular';
+  const carDirection = DIRECTIONS.get(tags.oneway) ?? (isRoundabout ? 1 : 0);
+  return carDirection === 0 || hasContraflow(tags, carDirection) ? 0 : carDirection;
+}

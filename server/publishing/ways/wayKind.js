@@ -1,0 +1,30 @@
+const KINDS = new Set([
+  'motorway',
+  'trunk',
+  'primary',
+  'secondary',
+  'tertiary',
+  'unclassified',
+  'residential',
+  'living_street',
+  'service',
+  'track',
+  'cycleway',
+  'path',
+  'footway',
+  'pedestrian',
+  'bridleway',
+  'steps',
+]);
+const DRIVEWAYS = new Set(['driveway', 'parking_aisle', 'drive-through']);
+
+/** The class of a way, or null for one that is not there to use: planned, disused or a platform. */
+export function wayKind(tags) {
+  if (tags.disused === 'yes' || tags.abandoned === 'yes') return null;
+  if (tags.route === 'ferry') return 'ferry';
+  if (tags.man_made === 'pier' && !tags.highway) return 'footway';
+  if (tags.highway === 'road') return 'unclassified';
+  if (tags.highway === 'service' && DRIVEWAYS.has(tags.service)) return 'driveway';
+  const kind = tags.highway?.replace(/_link$/, '');
+  return KINDS.has(kind) ? kind : null;
+}
