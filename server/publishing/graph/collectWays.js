@@ -12,8 +12,7 @@ export async function collectWays({ pool, schema, terrain }) {
   const ways = `
     SELECT ${COORDINATES} AS line, to_json(node_ids) AS "nodeIds",
       kind, access, oneway, surface, traffic,
-      CASE WHEN 'track' IN (cycleway_left, cycleway_right) THEN 'track'
-        ELSE coalesce(cycleway_left, cycleway_right, 'none') END AS cycleway,
+      cycleway_left AS "cyclewayLeft", cycleway_right AS "cyclewayRight",
       network IS NOT NULL AS "isSigned", is_bridge AS "isBridge", is_tunnel AS "isTunnel"
     FROM ${schema}.ways WHERE access <> 'none' ORDER BY geom, way_id`;
   for await (const { line, nodeIds, ...wayType } of streamRows(pool, ways, ROWS_PER_BATCH)) {

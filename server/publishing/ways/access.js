@@ -1,30 +1,36 @@
-const ACCESS_BY_VALUE = new Map([
-  ...['yes', 'designated', 'official', 'permissive', 'destination'].map(value => [value, 'ride']),
-  ...['agricultural', 'forestry', 'delivery', 'customers'].map(value => [value, 'farm']),
-  ...['no', 'private', 'military', 'permit'].map(value => [value, 'none']),
-  ['use_sidepath', 'sidepath'],
-  ['dismount', 'push'],
-]);
-const WALKING_KINDS = new Set(['footway', 'pedestrian', 'bridleway']);
-const BARRIERS_TO_LIFT_OVER = new Set(['stile', 'turnstile', 'kissing_gate', 'log']);
-const CLOSED_BARRIERS = new Set(['fence', 'wall', 'hedge', 'full-height_turnstile']);
+const VALUES_BY_ACCESS = {
+  ride: ['yes', 'designated', 'official', 'permissive', 'destination', 'optional_sidepath'],
+  farm: ['agricultural', 'forestry', 'delivery', 'customers', 'residents', 'discouraged'],
+  sidepath: ['use_sidepath'],
+  push: ['dismount'],
+  none: ['no', 'private', 'military', 'permit', 'emergency', 'psv', 'bus'],
+};
+const WALKING_KINDS = ['footway', 'pedestrian', 'bridleway'];
+const AWKWARD_BARRIERS = ['stile', 'turnstile', 'kissing_gate', 'log', 'debris'];
+const CLOSED_BARRIERS = ['fence', 'wall', 'hedge', 'ditch', 'full-height_turnstile'];
+const FIRST_HARD_MTB_GRADE = 2;
 
-const readAccess = value => ACCESS_BY_VALUE.get(value?.split(';')[0].trim());
+/** Of several values, as in "agricultural;destination", the most generous one counts. */
+function readAccess(value = '') {
+  const parts = value.split(/\s*;\s*/);
+  return Object.keys(VALUES_BY_ACCESS).find(access =>
+    parts.some(part => VALUES_BY_ACCESS[access].includes(part)),
+  );
+}
+
 const generalAccess = tags => readAccess(tags.vehicle) ?? readAccess(tags.access);
 
 function isTooHardForTouring(tags) {
-  const isMountainHike = tags.sac_scale !== undefined && tags.sac_scale !== 'hiking';
   return (
-    isMountainHike ||
-    Number.parseInt(tags['mtb:scale'], 10) >= 2 ||
+    /mountain|alpine/.test(tags.sac_scale) ||
+    Number.parseInt(tags['mtb:scale'], 10) >= FIRST_HARD_MTB_GRADE ||
     tags.smoothness === 'impassable'
   );
 }
 
 function accessWithoutBicycleTag(kind, tags) {
   const access = generalAccess(tags) ?? 'ride';
-  if (access === 'none' || tags.motorroad === 'yes') return 'none';
-  return WALKING_KINDS.has(kind) ? 'push' : access;
+  return access !== 'none' && WALKING_KINDS.includes(kind) ? 'push' : access;
 }
 
 /**
@@ -32,16 +38,16 @@ function accessWithoutBicycleTag(kind, tags) {
  * beside it is compulsory), 'push' or 'none'. The most specific tag wins.
  */
 export function wayAccess(kind, tags) {
-  if (kind === 'motorway' || isTooHardForTouring(tags)) return 'none';
+  if (kind === 'motorway' || tags.motorroad === 'yes' || isTooHardForTouring(tags)) return 'none';
   const access = readAccess(tags.bicycle) ?? accessWithoutBicycleTag(kind, tags);
   return kind === 'steps' && access !== 'none' ? 'push' : access;
 }
 
 /** How a bicycle gets past a barrier node: 'ride', 'push' or 'none'. */
 export function barrierAccess(tags) {
-  const access = readAccess(tags.bicycle) ?? generalAccess(tags);
+  const bicycleAccess = readAccess(tags.bicycle);
+  const access = bicycleAccess ?? (tags.locked === 'yes' ? 'none' : generalAccess(tags));
   if (access === 'none' || access === 'push') return access;
-  if (readAccess(tags.bicycle)) return 'ride';
-  if (CLOSED_BARRIERS.has(tags.barrier) && !access) return 'none';
-  return BARRIERS_TO_LIFT_OVER.has(tags.barrier) ? 'push' : 'ride';
+  if (!access && CLOSED_BARRIERS.includes(tags.barrier)) return 'none';
+  return !bicycleAccess && AWKWARD_BARRIERS.includes(tags.barrier) ? 'push' : 'ride';
 }

@@ -10,6 +10,7 @@ const CYCLEWAY_KEYS = ['cycleway', 'cycleway:left', 'cycleway:right', 'cycleway:
 
 function hasContraflow(tags, carDirection) {
   return CYCLEWAY_KEYS.some(key => {
+    if (tags[key] === 'no' || tags[key] === 'separate') return false;
     const direction = DIRECTIONS.get(tags[`${key}:oneway`]) ?? carDirection;
     return tags[key]?.startsWith('opposite') || direction !== carDirection;
   });
@@ -19,6 +20,8 @@ function hasContraflow(tags, carDirection) {
 export function bicycleOneway(tags) {
   const ownDirection = DIRECTIONS.get(tags['oneway:bicycle']);
   if (ownDirection !== undefined) return ownDirection;
+  if (tags['bicycle:backward'] === 'no') return 1;
+  if (tags['bicycle:forward'] === 'no') return -1;
 
   const isRoundabout = tags.junction === 'roundabout' || tags.junction === 'circular';
   const carDirection = DIRECTIONS.get(tags.oneway) ?? (isRoundabout ? 1 : 0);

@@ -1,19 +1,8 @@
 const WORST_FIRST = ['rough', 'firm', 'paved'];
 
 const SURFACES = {
-  paved: [
-    'asphalt',
-    'paved',
-    'concrete',
-    'concrete:plates',
-    'concrete:lanes',
-    'paving_stones',
-    'chipseal',
-    'bricks',
-    'metal',
-    'wood',
-  ],
-  firm: ['compacted', 'fine_gravel', 'gravel', 'unpaved', 'pebblestone', 'shells'],
+  paved: ['asphalt', 'paved', 'concrete', 'paving_stones', 'chipseal', 'bricks', 'metal', 'wood'],
+  firm: ['compacted', 'fine_gravel', 'gravel', 'pebblestone', 'shells'],
   rough: [
     'ground',
     'dirt',
@@ -35,18 +24,19 @@ const SMOOTHNESS = {
   firm: ['bad'],
   rough: ['very_bad', 'horrible', 'very_horrible', 'impassable'],
 };
-const KINDS_OFTEN_UNPAVED = new Set(['track', 'path', 'bridleway']);
+const KINDS_WITHOUT_USUAL_SURFACE = ['track', 'path', 'bridleway', 'ferry'];
 
 /** 'paved', 'firm', 'rough' or 'unknown': the worst that any of the way's tags says. */
 export function waySurface(kind, tags) {
+  // Mappers write "gravel;grass" and "concrete:plates".
+  const materials = tags.surface?.split(/\s*[;:,/]\s*/) ?? [];
   const tagged = WORST_FIRST.find(
     surface =>
-      SURFACES[surface].includes(tags.surface) ||
+      materials.some(material => SURFACES[surface].includes(material)) ||
       TRACK_TYPES[surface].includes(tags.tracktype) ||
       SMOOTHNESS[surface].includes(tags.smoothness),
   );
-  if (tagged) return tagged;
-
-  const isSignedCyclePath = kind === 'path' && tags.bicycle === 'designated';
-  return KINDS_OFTEN_UNPAVED.has(kind) && !isSignedCyclePath ? 'unknown' : 'paved';
+  const surface = tagged ?? (KINDS_WITHOUT_USUAL_SURFACE.includes(kind) ? 'unknown' : 'paved');
+  // "Unpaved" covers anything from fine gravel to mud, so it only rules paving out.
+  return surface === 'paved' && materials.includes('unpaved') ? 'firm' : surface;
 }

@@ -1,4 +1,3 @@
-const LEVELS = ['none', 'light', 'moderate', 'heavy'];
 const TRAFFIC_BY_KIND = {
   motorway: 'heavy',
   trunk: 'heavy',
@@ -11,18 +10,26 @@ const TRAFFIC_BY_KIND = {
   service: 'light',
   driveway: 'light',
 };
+const CALMER = { light: 'light', moderate: 'light', heavy: 'moderate' };
+const BUSIER = { light: 'moderate', moderate: 'heavy', heavy: 'heavy' };
+const CLOSED_TO_CARS = /^(no|agricultural|forestry)\b/;
 const CALMED_KMH = 30;
+const FAST_KMH = 80;
 const MANY_LANES = 3;
 
 /** An estimate of a way's motor traffic: 'none', 'light', 'moderate' or 'heavy'. */
 export function wayTraffic(kind, tags) {
   const traffic = TRAFFIC_BY_KIND[kind];
-  if (!traffic || (tags.motorcar ?? tags.motor_vehicle) === 'no') return 'none';
+  if (!traffic || CLOSED_TO_CARS.test(tags.motorcar ?? tags.motor_vehicle)) return 'none';
 
-  const level = LEVELS.indexOf(traffic);
-  if (Number(tags.maxspeed) <= CALMED_KMH) return LEVELS[Math.max(level - 1, 1)];
+  // A limit is written as "30" or as "DE:zone30".
+  const limitKmh = Number(tags.maxspeed?.match(/\d+$/)?.[0]);
+  if (limitKmh <= CALMED_KMH) return CALMER[traffic];
 
+  // The rural limit holds on the smallest lane too, so speed alone says little.
+  const isFastRoad = limitKmh >= FAST_KMH && Number(tags.lanes) > 1;
   const isNumberedLane = kind === 'unclassified' && tags.ref !== undefined;
-  const isBusier = isNumberedLane || Number(tags.lanes) >= MANY_LANES;
-  return isBusier ? LEVELS[Math.min(level + 1, LEVELS.length - 1)] : traffic;
+  return isFastRoad || isNumberedLane || Number(tags.lanes) >= MANY_LANES
+    ? BUSIER[traffic]
+    : traffic;
 }

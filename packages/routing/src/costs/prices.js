@@ -11,18 +11,25 @@ export function levelCostM(wayType, isForward, lengthM) {
   const passage = passageOf(wayType, isForward);
   if (passage === 'closed') return Infinity;
 
-  const underWheel = passage === 'ferry' ? 0 : waySurcharge(wayType);
+  const underWheel = passage === 'ferry' ? 0 : waySurcharge(wayType, isForward);
   return ENTRY_COST_M[passage] + lengthM * (1 + SURCHARGE_PER_METRE.passage[passage] + underWheel);
 }
 
-function waySurcharge({ kind, access, surface, traffic, cycleway, isSigned }) {
+function waySurcharge(wayType, isForward) {
+  const { kind, access, surface, traffic, isSigned } = wayType;
   const company = SURCHARGE_PER_METRE.traffic[traffic] + (SURCHARGE_PER_METRE.kind[kind] ?? 0);
   return (
     (isSigned ? 0 : SURCHARGE_PER_METRE.unsigned) +
     SURCHARGE_PER_METRE.surface[surface] +
     SURCHARGE_PER_METRE.access[access] +
-    company * TRAFFIC_SHARE_BESIDE[cycleway]
+    company * TRAFFIC_SHARE_BESIDE[cyclewayFor(wayType, isForward)]
   );
+}
+
+// A lone track beside a road serves both directions. A lane serves only its own side's.
+function cyclewayFor({ cyclewayLeft, cyclewayRight }, isForward) {
+  if (cyclewayLeft === 'track' || cyclewayRight === 'track') return 'track';
+  return (isForward ? cyclewayRight : cyclewayLeft) ?? 'none';
 }
 
 /** What an even slope costs on top of its length. Going down is free. */

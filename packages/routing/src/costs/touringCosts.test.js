@@ -45,8 +45,12 @@ describe('traffic', () => {
     expect(chosenKm([direct(mainRoad), wayRound(2)])).toBe(2);
   });
 
-  it.each(['track', 'lane'])('minds a main road much less with a cycle %s', cycleway => {
-    expect(chosenKm([direct({ ...mainRoad, cycleway }), wayRound(2)])).toBe(1);
+  it.each(['track', 'lane'])('minds a main road much less with a cycle %s', cyclewayRight => {
+    expect(chosenKm([direct({ ...mainRoad, cyclewayRight }), wayRound(2)])).toBe(1);
+  });
+
+  it('gains nothing from the lane of the oncoming side', () => {
+    expect(chosenKm([direct({ ...mainRoad, cyclewayLeft: 'lane' }), wayRound(2)])).toBe(2);
   });
 });
 
