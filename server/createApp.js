@@ -10,11 +10,11 @@ import { logRequests } from './middleware/logRequests.js';
 // The only body that the API takes is two positions.
 const MAX_BODY = '4kb';
 
-export function createApp({ config, logger, routers, middleware }) {
+export function createApp({ config, logger, routers }) {
   const app = express();
   app.set('trust proxy', config.trustedProxies);
 
-  app.use(logRequests(logger), helmet(), ...middleware);
+  app.use(logRequests(logger), helmet());
   app.all(searchEndpoint.path, limitRate(config.rateLimitPerMinute));
   app.all(routeEndpoint.path, limitRate(config.rateLimitPerMinute));
   // Level 1 is several times faster than the default, and shrinks coordinates nearly as well.

@@ -14,10 +14,10 @@ import { createPurchaseService } from './services/purchaseService.js';
 const CONNECT_TIMEOUT_MS = 10_000;
 
 /**
- * Migrates, wires the API together and serves it. `middleware` runs before every route.
+ * Migrates, wires the API together and serves it.
  * `stop()` resolves once the requests under way have been answered.
  */
-export async function startServer({ config, logger, receiptReaders, middleware = [] }) {
+export async function startServer({ config, logger, receiptReaders }) {
   const { databaseUrl, storageDir } = config;
   await migrate(databaseUrl);
   const pool = createPool(databaseUrl, {
@@ -35,7 +35,7 @@ export async function startServer({ config, logger, receiptReaders, middleware =
     createCatalogueRouter({ catalogueService }),
     createPackagesRouter({ packageService }),
   ];
-  const { port, drain } = await listen(createApp({ config, logger, routers, middleware }), config);
+  const { port, drain } = await listen(createApp({ config, logger, routers }), config);
 
   async function stop() {
     await drain();

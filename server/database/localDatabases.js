@@ -4,7 +4,8 @@ import os from 'node:os';
 import pg from 'pg';
 import { withConnection } from './withConnection.js';
 
-function serverUrl() {
+/** The server that DATABASE_URL names, or else the local one. */
+export function localServerUrl() {
   const { DATABASE_URL, PGHOST = 'localhost', PGPORT = 5432, PGUSER } = process.env;
   if (DATABASE_URL) return DATABASE_URL;
   const user = encodeURIComponent(PGUSER ?? os.userInfo().username);
@@ -12,12 +13,11 @@ function serverUrl() {
 }
 
 function askServer(sql, values) {
-  return withConnection(serverUrl(), client => client.query(sql, values));
+  return withConnection(localServerUrl(), client => client.query(sql, values));
 }
 
-/** The address of a database on the server that DATABASE_URL names, or else on the local one. */
 export function localDatabaseUrl(name) {
-  const url = new URL(serverUrl());
+  const url = new URL(localServerUrl());
   url.pathname = `/${name}`;
   return url.href;
 }

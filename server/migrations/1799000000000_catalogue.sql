@@ -26,7 +26,7 @@ CREATE TABLE regions (
   free_offer boolean NOT NULL,
   product_id text CHECK (free_offer OR product_id IS NOT NULL),
   version integer NOT NULL,
-  -- Lets the catalogue's ETag cover the tours without reading them.
+  -- Tells the app, and the catalogue's ETag, that the tours changed, without reading them.
   tours_sha256 text NOT NULL,
   FOREIGN KEY (id, version) REFERENCES packages (region_id, version)
 );

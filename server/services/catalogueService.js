@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { endpointPath } from '@radblatt/shared/api/endpoint.js';
 import { packageEndpoint } from '@radblatt/shared/api/packages.js';
 
-function toCatalogueRegion({ toursSha256, ...region }) {
+function toCatalogueRegion(region) {
   const params = { regionId: region.id, version: region.version };
   return { ...region, packageUrl: endpointPath(packageEndpoint, params) };
 }

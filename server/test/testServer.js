@@ -12,16 +12,15 @@ export async function serveOnLoopback({
   environment,
   logger = createLogger('silent'),
   receiptReaders = {},
-  middleware,
 }) {
   const config = readConfig({
-    DATABASE_URL: databaseUrl,
-    STORAGE_DIR: storageDir,
     HOST: '127.0.0.1',
     PORT: '0',
     ...environment,
+    DATABASE_URL: databaseUrl,
+    STORAGE_DIR: storageDir,
   });
-  const { port, stop } = await startServer({ config, logger, receiptReaders, middleware });
+  const { port, stop } = await startServer({ config, logger, receiptReaders });
   return { url: `http://127.0.0.1:${port}`, stop };
 }
 

@@ -4,8 +4,8 @@ import { compactVerify, decodeJwt, decodeProtectedHeader } from 'jose';
 
 // Apple's root also vouches for certificates whose keys other people hold. These extensions mark
 // the chain that signs App Store transactions.
-export const SIGNER_MARK = '1.2.840.113635.100.6.11.1';
-export const INTERMEDIATE_MARK = '1.2.840.113635.100.6.2.1';
+const SIGNER_MARK = '1.2.840.113635.100.6.11.1';
+const INTERMEDIATE_MARK = '1.2.840.113635.100.6.2.1';
 
 // Node's certificates do not show their extensions.
 const hasMark = (certificate, mark) =>

@@ -19,6 +19,8 @@ const regionSchema = z.object({
   productId: z.string().nullable(),
   dataDate: z.iso.date(),
   centre: positionSchema,
+  // Tours can change while the package, and so its version, stays the same.
+  toursHash: z.string(),
 });
 
 const tourSchema = z.object({
