@@ -9,6 +9,7 @@ import { buildSearchTerms } from '../places/buildSearchTerms.js';
 import { buildServices } from '../places/buildServices.js';
 import { openTerrain } from '../terrain/openTerrain.js';
 import { removeOtherTerrain, storeTerrain, terrainDirOf } from '../terrain/terrainStore.js';
+import { withContentLock } from '../withContentLock.js';
 import { buildRoutes } from './buildRoutes.js';
 import { buildSea } from './buildSea.js';
 import { buildBarriers, buildWays } from './buildWays.js';
@@ -106,7 +107,10 @@ export async function importGeodata({ databaseUrl, storageDir, report, ...inputs
   }
 
   try {
-    await replaceGeoSchema(pool, { build, afterSwap: () => removeOtherTerrain(storageDir, id) });
+    await withContentLock(pool, async () => {
+      await replaceGeoSchema(pool, build);
+      await removeOtherTerrain(storageDir, id);
+    });
   } finally {
     await pool.end();
   }
