@@ -3,12 +3,20 @@
 
 /** Added to the 1 that every metre costs. They add up, so a sign makes no bad way good. */
 export const SURCHARGE_PER_METRE = {
-  unsigned: 0.7,
-  surface: { paved: 0, firm: 0.3, unknown: 1.8, rough: 2.6 },
-  traffic: { none: 0, light: 0.05, moderate: 0.5, heavy: 2.6 },
+  unsigned: 0.52,
+  surface: { paved: 0, firm: 0.17, unknown: 1, rough: 3.6 },
+  traffic: { none: 0, light: 0.03, moderate: 0.25, heavy: 1.8 },
   access: { ride: 0, farm: 0.3, sidepath: 4, push: 0 },
-  kind: { trunk: 4, primary: 1, driveway: 1, footway: 0.2, pedestrian: 0.5, living_street: 0.2 },
-  passage: { ride: 0, pushing: 7, steps: 20, ferry: 4 },
+  kind: {
+    trunk: 4,
+    primary: 1,
+    driveway: 1,
+    path: 0.2,
+    footway: 0.2,
+    pedestrian: 0.5,
+    living_street: 0.2,
+  },
+  passage: { ride: 0, pushing: 6, steps: 20, ferry: 4 },
 };
 
 /** The share of the traffic surcharge that is left on a road with its own cycle track or lane. */
@@ -21,4 +29,4 @@ export const ENTRY_COST_M = { ride: 0, pushing: 40, steps: 600, ferry: 3000 };
 export const AWKWARD_BARRIER_COST_M = 200;
 
 /** A metre of height costs `gentleM`, and `steepM` more for each percent above `easyPercent`. */
-export const CLIMB_COST = { gentleM: 25, steepM: 10, easyPercent: 3, maxPercent: 15 };
+export const CLIMB_COST = { gentleM: 32, steepM: 8, easyPercent: 3, maxPercent: 15 };

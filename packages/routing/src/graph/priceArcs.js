@@ -13,7 +13,7 @@ import { stepLengthM } from './points.js';
 
 // The terrain includes trees and roofs. Slopes are taken over this distance, so that they count
 // as little as possible.
-const SMOOTHING_M = 150;
+const SMOOTHING_M = 120;
 
 /** The cost of every arc, IMPASSABLE for a closed one. */
 export function priceArcs(network) {
