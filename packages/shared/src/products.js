@@ -3,3 +3,7 @@ export const SUBSCRIPTION_PRODUCT_IDS = {
   yearly: 'subscription.all.yearly',
   weekly: 'subscription.all.weekly',
 };
+
+export function isSubscription(productId) {
+  return Object.values(SUBSCRIPTION_PRODUCT_IDS).includes(productId);
+}
