@@ -6,11 +6,16 @@ import helmet from 'helmet';
 import { answerErrors, refuseUnknownPath } from './middleware/answerErrors.js';
 import { limitRate } from './middleware/limitRate.js';
 import { logRequests } from './middleware/logRequests.js';
+import { createCatalogueRouter } from './routes/catalogue.js';
+import { createHealthRouter } from './routes/health.js';
+import { createPackagesRouter } from './routes/packages.js';
+import { createRouteRouter } from './routes/route.js';
+import { createSearchRouter } from './routes/search.js';
 
 // The only body that the API takes is two positions.
 const MAX_BODY = '4kb';
 
-export function createApp({ config, logger, routers }) {
+export function createApp({ config, logger, services }) {
   const app = express();
   app.set('trust proxy', config.trustedProxies);
 
@@ -19,7 +24,13 @@ export function createApp({ config, logger, routers }) {
   app.all(routeEndpoint.path, limitRate(config.rateLimitPerMinute));
   // Level 1 is several times faster than the default, and shrinks coordinates nearly as well.
   app.use(compression({ level: 1 }), express.json({ limit: MAX_BODY }));
-  app.use(routers);
+  app.use(
+    createHealthRouter(services),
+    createCatalogueRouter(services),
+    createPackagesRouter(services),
+    createSearchRouter(services),
+    createRouteRouter(services),
+  );
   app.use(refuseUnknownPath, answerErrors);
   return app;
 }

@@ -1,46 +1,32 @@
 import { createApp } from './createApp.js';
+import { createServices } from './createServices.js';
 import { createPool } from './database/createPool.js';
 import { migrate } from './database/migrate.js';
 import { listen } from './listen.js';
-import { createCatalogueRepository } from './repositories/catalogueRepository.js';
-import { createHealthRepository } from './repositories/healthRepository.js';
-import { createCatalogueRouter } from './routes/catalogue.js';
-import { createHealthRouter } from './routes/health.js';
-import { createPackagesRouter } from './routes/packages.js';
-import { createCatalogueService } from './services/catalogueService.js';
-import { createPackageService } from './services/packageService.js';
-import { createPurchaseService } from './services/purchaseService.js';
+import { keepRefreshed } from './services/keepRefreshed.js';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
-/**
- * Migrates, wires the API together and serves it.
- * `stop()` resolves once the requests under way have been answered.
- */
+/** Migrates, then serves the API. `stop()` resolves once the requests under way are answered. */
 export async function startServer({ config, logger, receiptReaders }) {
-  const { databaseUrl, storageDir } = config;
-  await migrate(databaseUrl);
-  const pool = createPool(databaseUrl, {
+  await migrate(config.databaseUrl);
+  const pool = createPool(config.databaseUrl, {
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     onLostConnection: err => logger.warn({ err }, 'Lost a database connection'),
   });
+  const services = createServices({ config, pool, receiptReaders });
+  const stopRefreshing = await keepRefreshed(services.routeService, logger);
 
-  const catalogueRepository = createCatalogueRepository(pool);
-  const catalogueService = createCatalogueService({ catalogueRepository });
-  const purchaseService = createPurchaseService({ receiptReaders });
-  const packageService = createPackageService({ catalogueRepository, purchaseService, storageDir });
-
-  const routers = [
-    createHealthRouter({ healthRepository: createHealthRepository(pool) }),
-    createCatalogueRouter({ catalogueService }),
-    createPackagesRouter({ packageService }),
-  ];
-  const { port, drain } = await listen(createApp({ config, logger, routers }), config);
-
-  async function stop() {
-    await drain();
+  async function release() {
+    await stopRefreshing();
     await pool.end();
   }
 
-  return { port, stop };
+  try {
+    const { port, drain } = await listen(createApp({ config, logger, services }), config);
+    return { port, stop: () => drain().then(release) };
+  } catch (error) {
+    await release();
+    throw error;
+  }
 }
