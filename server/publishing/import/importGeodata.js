@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { growBbox } from '@radblatt/shared/geo/bbox.js';
+import { buildMapLayers } from '../../cartography/layers/buildMapLayers.js';
 import { createPool } from '../../database/createPool.js';
 import { ContentError } from '../ContentError.js';
 import { buildRoutingGraph } from '../graph/buildRoutingGraph.js';
@@ -78,7 +79,11 @@ async function buildSchema(target, source) {
 
   report('Building the map layers, the routing graph and the search index');
   const terrain = openTerrain(source.storedTerrainDir);
-  await sideBySide(buildRoutingGraph({ ...target, terrain }), buildSearchTerms(target));
+  await sideBySide(
+    buildRoutingGraph({ ...target, terrain }),
+    buildMapLayers({ ...target, terrain }),
+    buildSearchTerms(target),
+  );
 }
 
 /**

@@ -1,0 +1,60 @@
+import { boxHolds } from '../mercator.js';
+import { createInkMeter } from './inkMeter.js';
+import { contourWishes, riverWishes } from './lineWishes.js';
+import { nameWish, peakWish } from './nameWishes.js';
+import { placeLabels } from './placeLabels.js';
+import { junctionWish, routeNameWishes, shieldWishes } from './routeWishes.js';
+import { serviceWishes } from './serviceWishes.js';
+import { climbWishes, ferryWishes, roadNumberWishes, stepsWishes } from './wayWishes.js';
+
+const INK_BY_RANK = { quiet: 2, busy: 2, gravel: 1, closed: 1 };
+const BAND_INK = 4;
+
+/** Everything that could be written or marked on a sheet. Where room is short, the first wins. */
+function listWishes({ area, network, places, services, junctions, rivers }, terrain) {
+  const { edges, ranks } = network;
+  const ofType = (...types) => places.filter(place => types.includes(place.type));
+  const ofRank = (...wanted) => edges.filter(edge => wanted.includes(ranks.get(edge)));
+  return [
+    junctions.map(junctionWish),
+    serviceWishes(services, ['station']),
+    ofType('city', 'town', 'village').map(nameWish),
+    ferryWishes(network),
+    stepsWishes(network),
+    serviceWishes(services, ['campsite']),
+    climbWishes(ofRank('quiet', 'busy'), terrain, 20),
+    shieldWishes(edges),
+    serviceWishes(services, ['repair', 'castle', 'bathing', 'water', 'shop', 'food', 'lodging']),
+    riverWishes(rivers),
+    ofType('suburb', 'lake').map(nameWish),
+    routeNameWishes(edges),
+    ofType('peak').map(peakWish),
+    climbWishes(ofRank('gravel'), terrain, 55),
+    serviceWishes(services, ['viewpoint', 'shelter']),
+    ofType('hamlet').map(nameWish),
+    roadNumberWishes(edges),
+    contourWishes(terrain, area),
+  ].flat();
+}
+
+/**
+ * Places the labels of a sheet, around the `settled` ones of the sheets north and west of it. Those
+ * of later sheets are placed on trial, so that a hamlet here cannot take the room of a town there.
+ */
+export function labelSheet(sheet, { terrain, settled }) {
+  const { box, area, network } = sheet;
+  const [left, bottom, , top] = box;
+  const isOpen = ({ anchor: [x, y] }) => y < bottom || (y < top && x >= left);
+  const isNear = ({ anchor }) => boxHolds(area, anchor);
+
+  const inkUnder = createInkMeter(area, [
+    ...network.lines
+      .filter(line => line.rank in INK_BY_RANK)
+      .map(({ points, rank }) => ({ points, weight: INK_BY_RANK[rank] })),
+    ...network.bands.map(({ points }) => ({ points, weight: BAND_INK })),
+  ]);
+  const wishes = listWishes(sheet, terrain).filter(wish => isNear(wish) && isOpen(wish));
+  return placeLabels(wishes, { settled: settled.filter(isNear), inkUnder }).filter(label =>
+    boxHolds(box, label.anchor),
+  );
+}

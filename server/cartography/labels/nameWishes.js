@@ -1,0 +1,40 @@
+import { LETTERING, measureText, shortName, wrapName } from './lettering.js';
+import { optionAt, optionsAround } from './options.js';
+
+const PEAK_SIGN_DP = [7, 7];
+
+const RULES_BY_TYPE = {
+  city: { gaps: [4, 14, 26, 40] },
+  town: { gaps: [4, 12, 22, 34] },
+  village: { gaps: [3, 10, 18, 26] },
+  suburb: { gaps: [2, 10, 18], group: 'minor place', spacing: 60, maxInk: 45 },
+  hamlet: { gaps: [3, 7], group: 'minor place', spacing: 66, maxInk: 10 },
+  lake: { gaps: [6, 14], group: 'lake', spacing: 60, maxInk: 20 },
+};
+
+/** The name of a settlement or lake: on it, or beside it where that hides less of the network. */
+export function nameWish({ type, name, point }) {
+  const { gaps, ...limits } = RULES_BY_TYPE[type];
+  function listOptions() {
+    const mark = { kind: type, text: wrapName(shortName(name)) };
+    const size = measureText(mark.text, LETTERING[type]);
+    return [optionAt(point, size, mark), ...optionsAround(point, size, mark, gaps)];
+  }
+  return { anchor: point, listOptions, ...limits };
+}
+
+export function peakWish({ name, ele, point }) {
+  function listOptions() {
+    const mark = {
+      kind: 'peak',
+      text: [wrapName(shortName(name)), ele].filter(Boolean).join('\n'),
+    };
+    const sign = optionAt(point, PEAK_SIGN_DP, { kind: 'summit' });
+    return optionsAround(point, measureText(mark.text, LETTERING.peak), mark, [5]).map(option => ({
+      marks: [...sign.marks, ...option.marks],
+      boxes: [...sign.boxes, ...option.boxes],
+      cost: option.cost,
+    }));
+  }
+  return { anchor: point, listOptions, group: 'peak', spacing: 100, maxInk: 20 };
+}

@@ -1,0 +1,39 @@
+import { optionAt, optionsAround } from './options.js';
+import { SIGN_DP } from './signSizes.js';
+
+// One symbol says "you can eat here" for a whole village. The rarer the service, the more show.
+const SPACING_DP = {
+  station: 25,
+  campsite: 30,
+  repair: 110,
+  castle: 50,
+  bathing: 70,
+  water: 90,
+  shop: 110,
+  food: 90,
+  lodging: 110,
+  viewpoint: 90,
+  shelter: 90,
+};
+
+// In a town centre there is no room for these, and nobody doubts that they are there.
+const MAX_INK = { shop: 4, food: 4, lodging: 4, viewpoint: 6, shelter: 6 };
+
+const SIZE = [SIGN_DP.service, SIGN_DP.service];
+
+function serviceWish({ type, point }) {
+  const mark = { kind: type };
+  return {
+    anchor: point,
+    listOptions: () => [optionAt(point, SIZE, mark), ...optionsAround(point, SIZE, mark, [-2, 3])],
+    group: type,
+    spacing: SPACING_DP[type],
+    maxInk: MAX_INK[type],
+    isOnWay: type === 'station',
+  };
+}
+
+/** Symbols for the services of these types, in the order of the types. */
+export function serviceWishes(services, types) {
+  return types.flatMap(type => services.filter(service => service.type === type).map(serviceWish));
+}

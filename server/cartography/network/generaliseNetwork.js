@@ -1,0 +1,47 @@
+import { joinAlike } from '../lines/joinIntoStrokes.js';
+import { splitAtJunctions } from '../lines/splitAtJunctions.js';
+import { rankEdges } from './rankEdges.js';
+import { isMainRoad } from './rankWay.js';
+import { findRoadsidePaths } from './roadsidePaths.js';
+
+const RANKS_OF_ONE_LOOK = new Set(['street', 'hairline', 'ferry']);
+
+function lookOf(way, rank) {
+  if (RANKS_OF_ONE_LOOK.has(rank)) return { rank };
+  return {
+    rank,
+    traffic: way.traffic,
+    surface: way.surface,
+    is_link: way.isLink,
+    is_tunnel: way.isLongTunnel,
+    is_rail_trail: way.isRailTrail,
+  };
+}
+
+/**
+ * Turns the ways of a sheet into what the cycle map draws of them: `lines`, the `bands` of signed
+ * routes and the `roadsideRows`. The `edges` and their `ranks` come with them, for the labels.
+ */
+export function generaliseNetwork(ways) {
+  const edges = splitAtJunctions(ways.filter(way => way.access !== 'none' || isMainRoad(way)));
+  const ranks = rankEdges(edges);
+  const lookOfEdge = edge => lookOf(edge.way, ranks.get(edge));
+
+  const roads = edges.filter(edge => ranks.get(edge) === 'busy' && !edge.way.isLongTunnel);
+  const { rows, remainders } = findRoadsidePaths(roads, edges);
+
+  const drawn = edges.filter(edge => ranks.get(edge));
+  const whole = drawn.filter(edge => !remainders.has(edge));
+  const trimmed = drawn.flatMap(
+    edge => remainders.get(edge)?.map(points => ({ ...lookOfEdge(edge), points })) ?? [],
+  );
+  const signed = drawn.filter(edge => edge.way.network);
+
+  return {
+    edges,
+    ranks,
+    lines: [...joinAlike(whole, lookOfEdge), ...trimmed],
+    bands: joinAlike(signed, edge => ({ network: edge.way.network })),
+    roadsideRows: rows,
+  };
+}

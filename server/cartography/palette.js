@@ -1,0 +1,45 @@
+/** Every colour of both maps. None is near the app's blue, which is kept for the rider's own line. */
+export const palette = {
+  paper: '#fbf9f1',
+  veil: '#fbf9f188',
+  white: '#ffffff',
+  ink: '#26221f',
+  softInk: '#5c554d',
+
+  // Printed over the relief like transparent inks, so each comes out a little darker than this.
+  cover: {
+    forest: '#e0eedb',
+    scrub: '#edf4e5',
+    park: '#e9f5e2',
+    orchard: '#f1f5dc',
+    wetland: '#e8f4f5',
+    sand: '#fff5d9',
+    rock: '#efeef2',
+    settlement: '#efe4e0',
+    industry: '#e9e6ed',
+  },
+  building: '#c9bcb2',
+  shadow: '#6f7890',
+  contour: '#b48a5a',
+  contourText: '#8f6a3e',
+
+  water: '#b3dbee',
+  waterLine: '#74b6d8',
+  waterText: '#22688f',
+  border: '#8d7f96',
+  railway: '#55524f',
+
+  // These differ in lightness and along blue–yellow, which red-green colour blindness leaves intact.
+  traffic: { none: '#00625f', light: '#4a9f2c', moderate: '#ffc845', heavy: '#ee8f8c' },
+  roadEdge: { moderate: '#a17412', heavy: '#a03c44' },
+  closed: '#d9d7d4',
+  closedEdge: '#a9a6a2',
+  streetEdge: '#b5aba0',
+  hairline: '#9c9284',
+
+  band: { national: '#e64fb8', regional: '#b06be6', local: '#cfa6ee' },
+  shield: { national: '#a3127a', regional: '#7a35b0', local: '#7a35b0' },
+
+  service: '#84451c',
+  warning: '#b3261e',
+};

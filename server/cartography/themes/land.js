@@ -1,0 +1,21 @@
+import { fill, pass, rule } from '../mapnik/styling.js';
+import { palette } from '../palette.js';
+
+const coverRules = Object.entries(palette.cover).map(([cover, colour]) =>
+  // A low gamma closes the hairline between two areas that touch.
+  rule({ cover }, fill(colour, { gamma: 0.6 })),
+);
+
+export const landCover = (table = 'map_cover') => ({
+  name: 'landCover',
+  sql: `
+    SELECT cover, geom FROM geo.${table}
+    WHERE geom && !bbox! AND cover <> 'water' ORDER BY area_m2 DESC, osm_id`,
+  passes: [pass(coverRules, { 'comp-op': 'multiply' })],
+});
+
+export const buildings = {
+  name: 'buildings',
+  sql: 'SELECT geom FROM geo.buildings WHERE geom && !bbox! ORDER BY osm_id',
+  passes: [pass([rule({}, fill(palette.building))])],
+};
