@@ -1,0 +1,5 @@
+import { highlightsSlice } from './highlightsSlice.js';
+
+export const highlightsReducers = { highlights: highlightsSlice.reducer };
+
+export const startHighlights = () => async () => {};

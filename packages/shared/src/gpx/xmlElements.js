@@ -1,0 +1,39 @@
+import { ENTITY_ACTION, EntityDecoder } from '@nodable/entities';
+import { XMLParser } from 'fast-xml-parser';
+import { GpxRefusal } from './GpxRefusal.js';
+
+// In ordered form an element is `{[name]: children, ':@': attributes}`, and text is `{'#text'}`.
+const parser = new XMLParser({
+  preserveOrder: true,
+  ignoreAttributes: false,
+  attributeNamePrefix: '',
+  removeNSPrefix: true,
+  parseTagValue: false,
+  trimValues: false,
+  jPath: false,
+  // Entities that a file declares for itself are never expanded, so they cannot blow it up.
+  entityDecoder: new EntityDecoder({ onInputEntity: () => ENTITY_ACTION.BLOCK }),
+});
+
+/** The nodes at the top of an XML document. */
+export function parseXml(text) {
+  try {
+    return parser.parse(text);
+  } catch (error) {
+    throw new GpxRefusal('damaged', { cause: error });
+  }
+}
+
+/** The `{attributes, children}` of each element of this name among the nodes. */
+export function elementsNamed(name, nodes) {
+  return nodes
+    .filter(node => name in node)
+    .map(node => ({ attributes: node[':@'] ?? {}, children: node[name] }));
+}
+
+/** The text of the first element of this name among the nodes; empty if there is none. */
+export function textOf(name, nodes) {
+  const element = nodes.find(node => name in node);
+  if (!element) return '';
+  return element[name].reduce((text, child) => text + (child['#text'] ?? ''), '').trim();
+}
