@@ -47,10 +47,13 @@ function listWarnings(sections) {
     }
   });
 
-  return runs.map(({ passage, startM, lengthM, position: [lon, lat] }) => ({
-    kind: passage,
-    startKm: toKm(startM),
-    lengthKm: toKm(lengthM),
-    position: [lon, lat],
-  }));
+  // A route that starts at the foot of some steps may touch them by a hair.
+  return runs
+    .filter(run => toKm(run.lengthM) > 0)
+    .map(({ passage, startM, lengthM, position: [lon, lat] }) => ({
+      kind: passage,
+      startKm: toKm(startM),
+      lengthKm: toKm(lengthM),
+      position: [lon, lat],
+    }));
 }

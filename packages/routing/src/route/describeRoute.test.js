@@ -76,6 +76,11 @@ describe('warnings', () => {
     expect(toMetres(position)).toEqual([400, 0]);
   });
 
+  it('has none of no length', () => {
+    const sliver = way('400,0 400.2,0', { access: 'push' });
+    expect(warningsWith(sliver, way('400.2,0 600,0'))).toEqual([]);
+  });
+
   it('makes one warning of two footways in a row', () => {
     const footways = ['400,0 450,0', '450,0 600,0'].map(corners =>
       way(corners, { access: 'push' }),

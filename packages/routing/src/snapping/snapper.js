@@ -7,8 +7,13 @@ export const MAX_SNAP_M = 1000;
 // Most positions are close to a way, and a small search is a quick one.
 const SEARCH_RADII_M = [60, 250, MAX_SNAP_M];
 
-// A tap between a street and its pavement means the street.
-const PUSHING_HANDICAP_M = 20;
+// No finger can tell a street from its pavement, or a cycle path from the main road beside it. So
+// the way that a rider would not choose counts as this much further off.
+const HANDICAP_M = 20;
+
+function isUnwelcome({ access, traffic }) {
+  return access === 'push' || access === 'sidepath' || traffic === 'heavy';
+}
 
 /**
  * Returns `snap(position)`: the nearest place where a ride can start or end, or null if there is
@@ -24,9 +29,9 @@ export function createSnapper(graph) {
 
   function findBestWithin(position, radiusM, isUsable) {
     let best = null;
-    for (const edge of edgesNear(position, radiusM + PUSHING_HANDICAP_M).filter(isUsable)) {
+    for (const edge of edgesNear(position, radiusM + HANDICAP_M).filter(isUsable)) {
       const { spot, offM } = nearestOnEdge(graph, edge, position);
-      const rankM = offM + (wayTypeOf(edge).access === 'push' ? PUSHING_HANDICAP_M : 0);
+      const rankM = offM + (isUnwelcome(wayTypeOf(edge)) ? HANDICAP_M : 0);
       if (!best || rankM < best.rankM) best = { edge, spot, offM, rankM };
     }
     return best && best.offM <= radiusM ? best : null;

@@ -50,6 +50,12 @@ it('prefers the street to its pavement', () => {
   expect(snapBesideRoad([500, 7], way('0,0 0,8 1000,8', { access: 'push' }))).toEqual([500, 0]);
 });
 
+it('prefers a quiet way to the main road beside it', () => {
+  expect(snapBesideRoad([500, 12], way('0,0 0,12 1000,12', { traffic: 'heavy' }))).toEqual([
+    500, 0,
+  ]);
+});
+
 it('snaps to a footpath that is clearly meant', () => {
   expect(snapBesideRoad([500, 95], way('0,0 0,100 1000,100', { access: 'push' }))).toEqual([
     500, 100,
