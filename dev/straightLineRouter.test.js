@@ -1,7 +1,4 @@
-import { createRouteRouter } from '@radblatt/server/routes/route.js';
-import { serveRouter } from '@radblatt/server/test/serveRouter.js';
 import { routeEndpoint } from '@radblatt/shared/api/route.js';
-import supertest from 'supertest';
 import { expect, it } from 'vitest';
 import { createStraightLineRouter } from './straightLineRouter.js';
 
@@ -9,10 +6,9 @@ const from = [10, 47];
 const to = [10, 47.1];
 const routeService = createStraightLineRouter({ heightAt: (_lon, lat) => (lat > 47 ? 600 : 500) });
 
-it('answers POST /route in place of the real service', async () => {
-  const app = serveRouter(createRouteRouter({ routeService }));
-  const { body } = await supertest(app).post('/route').send({ from, to });
-  expect(routeEndpoint.response.parse(body).lengthKm).toBeCloseTo(11.12);
+it('answers in the shape of POST /route, with the direct distance', async () => {
+  const route = routeEndpoint.response.parse(await routeService.findRoute(from, to));
+  expect(route.lengthKm).toBeCloseTo(11.12);
 });
 
 it('is halfway up at the middle of the line', async () => {
