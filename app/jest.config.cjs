@@ -6,9 +6,11 @@ const PACKAGES_TO_TRANSFORM = [
   '@react-navigation',
   '@exodus/bytes',
   '@gorhom',
+  '@nodable/entities',
   '@reduxjs',
   '@shopify/flash-list',
   'encoding-sniffer',
+  'fast-xml-builder',
   'flatbush',
   'flatqueue',
   'immer',
@@ -17,6 +19,7 @@ const PACKAGES_TO_TRANSFORM = [
   'react-redux',
   'standard-navigation',
   'uuid',
+  'xml-naming',
 ];
 
 const project = (os, testMatch) => ({

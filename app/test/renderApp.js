@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { renderAsync } from '@testing-library/react-native';
+import { act, renderAsync } from '@testing-library/react-native';
 import { AppProviders } from '../src/AppProviders.js';
 import { RootStack } from '../src/navigation/RootStack.js';
 import { launchApp } from './launchApp.js';
@@ -22,6 +22,8 @@ export async function renderApp({ app: givenApp, route = { name: 'Map' }, ...opt
       <RootStack />
     </AppProviders>,
   );
+  // The tab navigator ends its first transition on a 32 ms timer.
+  await act(() => new Promise(resolve => setTimeout(resolve, 50)));
   return app;
 }
 

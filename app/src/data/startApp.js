@@ -1,5 +1,4 @@
 import { startCompanion } from './companion/index.js';
-import { startHighlights } from './highlights/index.js';
 import { startMap } from './map/index.js';
 import { startPlanner } from './planner/index.js';
 import { startPosition } from './position/index.js';
@@ -18,7 +17,6 @@ export const startApp =
     await database.open();
     await dispatch(startRegions());
     await dispatch(startTours());
-    await dispatch(startHighlights());
     await dispatch(startMap());
     await dispatch(startPlanner());
     await dispatch(startPosition());

@@ -5,8 +5,9 @@ const LOADING = { status: 'loading', value: null, error: null };
 /**
  * What an async function gives, as `{status, value, error, reload}`. It runs again whenever `load`
  * changes, so wrap that in useCallback. A result that arrives after the next start is dropped.
+ * A new `revision` also runs it again, and the old value stays until the new one is there.
  */
-export function useLoaded(load) {
+export function useLoaded(load, revision) {
   const [attempt, setAttempt] = useState(0);
   const [latest, setLatest] = useState(null);
 
@@ -20,7 +21,7 @@ export function useLoaded(load) {
     return () => {
       isCurrent = false;
     };
-  }, [load, attempt]);
+  }, [load, attempt, revision]);
 
   const reload = useCallback(() => setAttempt(count => count + 1), []);
   const isSettled = latest?.load === load && latest.attempt === attempt;

@@ -7,6 +7,7 @@ import { HighlightEditorScreen } from '../screens/HighlightEditorScreen.js';
 import { ImportScreen } from '../screens/ImportScreen.js';
 import { LegendScreen } from '../screens/LegendScreen.js';
 import { LicencesScreen } from '../screens/LicencesScreen.js';
+import { LocationAccessSheet } from '../screens/Map/position/LocationAccessSheet.js';
 import { PlannerScreen } from '../screens/PlannerScreen.js';
 import { SearchScreen } from '../screens/SearchScreen.js';
 import { TourDetailScreen } from '../screens/TourDetailScreen.js';
@@ -18,7 +19,12 @@ const Stack = createNativeStackNavigator();
 
 function Home() {
   useOpenIncomingFiles();
-  return <Tabs />;
+  return (
+    <>
+      <Tabs />
+      <LocationAccessSheet />
+    </>
+  );
 }
 
 export function RootStack() {

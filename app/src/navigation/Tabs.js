@@ -10,7 +10,7 @@ import { MapScreen } from '../screens/MapScreen.js';
 import { SettingsScreen } from '../screens/SettingsScreen.js';
 import { StoreScreen } from '../screens/StoreScreen.js';
 import { ToursScreen } from '../screens/ToursScreen.js';
-import { colors, sizes } from '../theme/index.js';
+import { colors, sizes, spacing } from '../theme/index.js';
 import { ScreenBoundary } from './ScreenBoundary.js';
 
 const BAR_HEIGHT = 60;
@@ -62,6 +62,12 @@ export function Tabs() {
 }
 
 const styles = StyleSheet.create({
-  bar: { backgroundColor: colors.ink, borderTopColor: colors.inkRaised },
-  label: { fontSize: 13, lineHeight: 16, fontWeight: '600', letterSpacing: -0.2 },
+  bar: { paddingTop: spacing.xs, backgroundColor: colors.ink, borderColor: colors.inkRaised },
+  label: {
+    fontFamily: 'System',
+    fontSize: 13,
+    lineHeight: 16,
+    fontWeight: '600',
+    letterSpacing: -0.2,
+  },
 });

@@ -8,6 +8,7 @@ export function createLinkingStandIn() {
   return {
     library: {
       openURL: async url => void opened.push(url),
+      sendIntent: async action => void opened.push(action),
       getInitialURL: async () => launchUrl,
       addEventListener: (type, listener) => arrivals.add(listener),
     },

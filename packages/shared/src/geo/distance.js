@@ -47,5 +47,7 @@ export function nearestOnStep(position, from, to) {
   const squaredStepM = stepEastM * stepEastM + stepNorthM * stepNorthM;
   const projected = squaredStepM && (eastM * stepEastM + northM * stepNorthM) / squaredStepM;
   const share = Math.min(1, Math.max(0, projected));
-  return { share, offM: Math.hypot(eastM - share * stepEastM, northM - share * stepNorthM) };
+  const offEastM = eastM - share * stepEastM;
+  const offNorthM = northM - share * stepNorthM;
+  return { share, offM: Math.sqrt(offEastM * offEastM + offNorthM * offNorthM) };
 }

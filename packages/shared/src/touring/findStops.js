@@ -34,6 +34,7 @@ export function findStops(index, places) {
     const reachM = REACH_M_BY_KIND[place.type];
     if (!reachM) continue;
     const passes = index.passesNear([place.lon, place.lat], reachM);
+    if (passes.length === 0) continue;
     for (const { alongM, offM } of distinctPasses(passes, reachM)) {
       stops.push({ place, alongM, offM });
     }

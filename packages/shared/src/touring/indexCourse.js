@@ -1,13 +1,17 @@
 import Flatbush from 'flatbush';
 import { METRES_PER_DEGREE, metresPerDegreeLon, nearestOnStep } from '../geo/distance.js';
+import { MAX_ACCURACY_M } from '../limits.js';
 import { segmentsOf } from '../track/segments.js';
 import { simplifyLine } from '../track/simplify.js';
 
-// Finer than a GPS fix, and coarse enough that a recorded coffee break becomes a step or two.
-const TOLERANCE_M = 10;
+// No worse than a usable GPS fix, and coarse enough that a recorded coffee break becomes one step.
+const TOLERANCE_M = MAX_ACCURACY_M;
 
 // The index orders steps by their boxes, in degrees, so the nearest is among the first few.
 const NEAREST_CANDIDATES = 24;
+
+// Most searches find little or nothing, and small nodes rule the rest out sooner.
+const BOXES_PER_NODE = 4;
 
 /** The simplified line as `{from, to, fromM, toM}`, with the distances of the full line. */
 function stepsOf({ track, distancesM }) {
@@ -30,7 +34,7 @@ function stepsOf({ track, distancesM }) {
  */
 export function indexCourse(course) {
   const steps = stepsOf(course);
-  const boxes = new Flatbush(steps.length);
+  const boxes = new Flatbush(steps.length, BOXES_PER_NODE);
   for (const { from, to } of steps) {
     boxes.add(
       Math.min(from[0], to[0]),
@@ -66,13 +70,16 @@ export function indexCourse(course) {
       const lat = position[1];
       const reachLon = reachM / metresPerDegreeLon(lat);
       const reachLat = reachM / METRES_PER_DEGREE;
-      return boxes
-        .search(lon - reachLon, lat - reachLat, lon + reachLon, lat + reachLat)
+      const nearby = boxes.search(lon - reachLon, lat - reachLat, lon + reachLon, lat + reachLat);
+      if (nearby.length === 0) return nearby;
+      return nearby
         .sort((one, other) => one - other)
         .map(stepIndex => approach(position, stepIndex))
         .filter((near, index, all) => near.offM <= reachM && isTurningPoint(near, index, all))
         .map(toPass);
     },
+
+    touches: bbox => boxes.search(...bbox).length > 0,
 
     nearestPass(position) {
       const approaches = boxes

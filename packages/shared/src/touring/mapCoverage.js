@@ -27,6 +27,9 @@ export function joinPieces(pieces) {
   return stretches;
 }
 
+export const totalLengthM = stretches =>
+  stretches.reduce((sum, { fromM, toM }) => sum + toM - fromM, 0);
+
 /** Each distinct set of regions of which one is needed. Positions in no region need none. */
 function choicesFor(positions, regions) {
   const bbox = bboxOf(positions);

@@ -4,7 +4,7 @@ const FLAT_M_PER_CLIMBED_M = 20;
 // How much longer or shorter than its share a day may get in order to end at a bed.
 const MAX_DAY_STRETCH = 0.25;
 
-export const MAX_DAYS = 60;
+const MAX_DAYS = 60;
 export const MIN_DAY_M = 1000;
 
 export const isBed = ({ place }) => place.type === 'campsite' || place.type === 'lodging';
@@ -71,12 +71,4 @@ export function daysBetween(nights, lengthM) {
     toM: night?.alongM ?? lengthM,
     night,
   }));
-}
-
-/** The stretch within which a night can move, so that the days before and after it remain. */
-export function roomForNight(nights, nightIndex, lengthM) {
-  return {
-    fromM: (nights[nightIndex - 1]?.alongM ?? 0) + MIN_DAY_M,
-    toM: (nights[nightIndex + 1]?.alongM ?? lengthM) - MIN_DAY_M,
-  };
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { dayCountFor, daysBetween, roomForNight, splitIntoDays } from './splitIntoDays.js';
+import { dayCountFor, daysBetween, splitIntoDays } from './splitIntoDays.js';
 import { about, stopAt } from './test/tracks.js';
 
 const split = options =>
@@ -54,9 +54,4 @@ test('the days cover the tour from end to end', () => {
     { number: 1, fromM: 0, toM: 40 },
     { number: 2, fromM: 40, toM: 100 },
   ]);
-});
-
-test('a night cannot move past its neighbours', () => {
-  const nights = [{ alongM: 40_000 }, { alongM: 80_000 }];
-  expect(roomForNight(nights, 1, 100_000)).toEqual({ fromM: 41_000, toM: 99_000 });
 });
