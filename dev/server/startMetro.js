@@ -2,11 +2,13 @@ import { spawn } from 'node:child_process';
 import path from 'node:path';
 
 const APP_DIR = path.resolve(import.meta.dirname, '../../app');
+const CONFIG_FILE = path.resolve(import.meta.dirname, '../phone/metro.config.cjs');
 
 /** Starts React Native's bundler. The preview and the server work without it. */
 export function startMetro() {
   const port = process.env.RCT_METRO_PORT || '8081';
-  const metro = spawn('react-native', ['start', '--no-interactive', '--port', port], {
+  const options = ['--config', CONFIG_FILE, '--port', port, '--no-interactive'];
+  const metro = spawn('react-native', ['start', ...options], {
     cwd: APP_DIR,
     stdio: ['ignore', 'inherit', 'inherit'],
   });

@@ -86,7 +86,9 @@ program
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof ContentError || error instanceof SetupError)) throw error;
+  // A failed system call, as on a full disk, explains itself too.
+  const isExplained = error instanceof ContentError || error instanceof SetupError || error.syscall;
+  if (!isExplained) throw error;
   console.error(error.message);
   process.exitCode = 1;
 }

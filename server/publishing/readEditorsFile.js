@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import JSON5 from 'json5';
 import { z } from 'zod';
 import { ContentError } from './ContentError.js';
 
@@ -19,15 +20,13 @@ async function readText(file) {
   return text.normalize();
 }
 
+// Unlike JSON.parse, JSON5 names the line of every slip, and takes a comma after the last entry.
 function parseJson(text, file) {
   try {
-    return JSON.parse(text);
+    return JSON5.parse(text);
   } catch (error) {
-    const cause = error.message.replace(
-      /at position (\d+).*/,
-      (_, at) => `in line ${lineAt(text, at)}`,
-    );
-    throw new ContentError(`${file} is not valid JSON: ${cause}`, { cause: error });
+    const place = `line ${error.lineNumber}, column ${error.columnNumber}`;
+    throw new ContentError(`${file} is not valid JSON at ${place}.`, { cause: error });
   }
 }
 

@@ -21,6 +21,7 @@ test.each([
   ['as UTF-8', TEXT],
   ['with a byte order mark', `\uFEFF${TEXT}`],
   ['with Windows line ends', TEXT.replaceAll('\n', '\r\n')],
+  ['with a comma after the last field', TEXT.replace('\n}', ',\n}')],
   ['as UTF-16', Buffer.from(`\uFEFF${TEXT}`, 'utf16le')],
   ['with the dots apart from their letter', TEXT.normalize('NFD')],
 ])('reads a file saved %s', async (_how, content) => {
@@ -34,8 +35,8 @@ test('asks for UTF-8 rather than garble a name', async () => {
 });
 
 test('names the line of a slip in the JSON', async () => {
-  await expect(read('{\n  "name": "Allgäu",\n}')).rejects.toThrow(
-    /is not valid JSON: .* in line 3$/,
+  await expect(read('{\n  "name": Allgäu\n}')).rejects.toThrow(
+    `${file} is not valid JSON at line 2, column 11.`,
   );
 });
 

@@ -80,7 +80,13 @@ async function publishEach(run, regions) {
   }
 
   const queue = new PQueue({ concurrency: REGIONS_AT_ONCE });
-  await queue.addAll(regions.map(region => () => attempt(region))).finally(() => queue.clear());
+  try {
+    await queue.addAll(regions.map(region => () => attempt(region)));
+  } finally {
+    // After a fault, the regions under way must end before their files are cleared away.
+    queue.clear();
+    await queue.onIdle();
+  }
   return outcome;
 }
 

@@ -79,13 +79,16 @@ test('a region’s signposted routes are published with it', async () => {
 });
 
 describe('a package', () => {
+  // Four native tiles meet inside the box, at 10.327° E and 47.7245° N.
   test('has the tiles under its box, at zooms 10 to 13', async () => {
     const tiles = Object.keys(await unpack('west')).filter(name => !name.endsWith('.json'));
     expect(tiles).toEqual([
       '10/541/357',
       '11/1082/714',
       '12/2165/1428',
+      '13/4330/2856',
       '13/4330/2857',
+      '13/4331/2856',
       '13/4331/2857',
     ]);
   });
