@@ -14,7 +14,7 @@ export function createVolume({ os, disk }) {
   const freeBytes = () => disk.get(FREE_BYTES_KEY) ?? FREE_BYTES_AT_FIRST;
   const setFreeBytes = bytes => void disk.set(FREE_BYTES_KEY, bytes);
   const read = path => disk.get(`file:${path}`);
-  const isFolder = path => disk.has(`folder:${path}`);
+  const isFolder = path => path === '' || disk.has(`folder:${path}`);
 
   const below = (kind, folder) =>
     [...disk.keys()]
@@ -22,7 +22,7 @@ export function createVolume({ os, disk }) {
       .map(key => key.slice(kind.length + 1));
 
   function makeFolder(path) {
-    if (path === '' || isFolder(path)) return;
+    if (isFolder(path)) return;
     makeFolder(parentOf(path));
     disk.set(`folder:${path}`, { isBackedUp: true });
   }
