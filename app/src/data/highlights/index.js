@@ -1,5 +1,3 @@
 import { highlightsSlice } from './highlightsSlice.js';
 
 export const highlightsReducers = { highlights: highlightsSlice.reducer };
-
-export const startHighlights = () => async () => {};

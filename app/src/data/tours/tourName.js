@@ -5,5 +5,5 @@ import { z } from 'zod';
 export const tourNameSchema = z
   .string()
   .trim()
-  .min(1, 'tours.name.missing')
+  .min(1, 'tours.name.required')
   .max(MAX_TOUR_NAME_CHARS, 'tours.name.tooLong');

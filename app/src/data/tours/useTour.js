@@ -6,12 +6,13 @@ import { findTour, readTrack } from './tourQueries.js';
 import { selectToursRevision } from './toursSlice.js';
 
 /** A tour with its full line. `status` is loading, ready, missing or failed. */
-export function useTour(id) {
+export function useTour(tourId) {
   const { database } = useServices();
   const load = useCallback(async () => {
-    const tour = await findTour(database, id);
-    return tour && { tour, track: await readTrack(database, id) };
-  }, [database, id]);
+    const tour = tourId && (await findTour(database, tourId));
+    const track = tour && (await readTrack(database, tourId));
+    return track && { tour, track };
+  }, [database, tourId]);
   const { status, value, reload } = useLoaded(load, useSelector(selectToursRevision));
 
   return { status: status === 'ready' && !value ? 'missing' : status, ...value, retry: reload };
