@@ -3,6 +3,9 @@ import { distancesAlongM, pointAlong, stepIndexAt } from '@radblatt/shared/track
 
 const DEFAULT_ACCURACY_M = 5;
 
+/** Where the rider stands until told otherwise. */
+export const KEMPTEN = [10.3167, 47.7267, 674];
+
 function straightLine(from, { distanceM = 100_000, courseDeg = 90, climbM = 0 }) {
   const course = (courseDeg * Math.PI) / 180;
   const to = offsetPosition(from, distanceM * Math.sin(course), distanceM * Math.cos(course));

@@ -1,8 +1,7 @@
+import { KEMPTEN } from '../simulatedRide.js';
 import { createGeolocationStandIn } from './sensors/geolocationStandIn.js';
 import { createNotifeeStandIn } from './sensors/notifeeStandIn.js';
 import { createPermissionsStandIn } from './sensors/permissionsStandIn.js';
-
-const KEMPTEN = [10.3167, 47.7267, 674];
 
 /** GPS, compass, their permissions, notifications and the screen's wake lock. */
 export function createSensorStandIns({ os, disk, controls, startPosition = KEMPTEN }) {

@@ -1,0 +1,4 @@
+import { phoneLibraries } from './src/device/phoneLibraries.js';
+import { registerApp } from './src/registerApp.js';
+
+registerApp(phoneLibraries);

@@ -1,0 +1,1 @@
+module.exports = require('@radblatt/app/babel.config.cjs');
