@@ -109,6 +109,11 @@ const FAULTS = [
     title: 'This network wants you to sign in',
   },
   {
+    fault: 'a captive portal that answers 404',
+    behaviour: 'signInPageAs404',
+    title: 'This network wants you to sign in',
+  },
+  {
     fault: 'a full disk',
     spoil: files => files.setFreeBytes(100),
     mend: files => files.setFreeBytes(1e9),
@@ -161,6 +166,14 @@ describe.each(['android', 'ios'])('on %s', os => {
     await download(app, region);
     expect(statusOf(app, region)).toMatchObject({ access: 'owned', state: 'downloaded' });
   });
+});
+
+test('1.1 times its size is room enough to install a package', async () => {
+  const region = await server.publish({ id: 'de-tight-fit' });
+  const app = await launch({ os: 'android', serverUrl: server.url });
+  app.controls.files.setFreeBytes(Math.ceil(region.packageBytes * 1.1));
+  await download(app, region);
+  expect(statusOf(app, region).state).toBe('downloaded');
 });
 
 describe('after the app is killed while unpacking an update', () => {

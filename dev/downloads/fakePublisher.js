@@ -63,8 +63,10 @@ export function createFakePublisher(firstRegions) {
     const index = parts.findIndex(({ offset }) => headers.Range.startsWith(`bytes=${offset}-`));
     const request = { regionId: region.id, index, headers };
     publisher.partRequests.push(request);
-    const status = (await publisher.beforePart(request)) || 206;
-    return new Response(parts[index].bytes, { status });
+    const refusal = await publisher.beforePart(request);
+    return refusal
+      ? Response.json({}, { status: refusal })
+      : new Response(parts[index].bytes, { status: 206 });
   }
 
   firstRegions.forEach(region => publisher.publish(region));

@@ -2,7 +2,10 @@ import { once } from 'node:events';
 import { createServer, get } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
-const SIGN_IN_PAGE = '<!doctype html><title>Campsite Wi-Fi</title><h1>Accept our terms</h1>';
+const SIGN_IN_PAGE = {
+  headers: { 'Content-Type': 'text/html' },
+  body: '<!doctype html><title>Campsite Wi-Fi</title><h1>Accept our terms</h1>',
+};
 
 function send(response, { status, headers, body }) {
   response.writeHead(status, headers).end(body);
@@ -25,9 +28,8 @@ const BEHAVIOURS = {
     send(response, reply);
   },
 
-  signInPage(response) {
-    send(response, { status: 200, headers: { 'Content-Type': 'text/html' }, body: SIGN_IN_PAGE });
-  },
+  signInPage: response => send(response, { ...SIGN_IN_PAGE, status: 200 }),
+  signInPageAs404: response => send(response, { ...SIGN_IN_PAGE, status: 404 }),
 };
 
 /** Bad Wi-Fi between the app and a server on loopback. It behaves until it is told otherwise. */

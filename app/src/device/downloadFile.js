@@ -1,8 +1,13 @@
 const CONNECT_TIMEOUT_MS = 15_000;
 const SILENCE_TIMEOUT_MS = 20_000;
 
+function toReply(status, bytes, headers = {}) {
+  const typeHeader = Object.keys(headers).find(name => name.toLowerCase() === 'content-type');
+  return { status, bytes, type: headers[typeHeader] ?? '' };
+}
+
 /**
- * Fetches a URL into a file, natively, and resolves with `{status, bytes}` for any HTTP status.
+ * Fetches a URL into a file, natively, and resolves with `{status, bytes, type}` for any status.
  * If `isWanted(status)` says no when the reply begins, the rest is not fetched.
  *
  * The library's promise cannot be relied on to end. On iOS a transfer that could be resumed only
@@ -21,14 +26,14 @@ export function downloadFile(fs, { url, headers, toPath, isWanted, signal }) {
       cacheable: false,
       connectionTimeout: CONNECT_TIMEOUT_MS,
       readTimeout: SILENCE_TIMEOUT_MS,
-      begin({ statusCode, contentLength }) {
-        if (isWanted(statusCode)) return;
-        resolve({ status: statusCode, bytes: contentLength });
+      begin(start) {
+        if (isWanted(start.statusCode)) return;
+        resolve(toReply(start.statusCode, start.contentLength, start.headers));
         fs.stopDownload(jobId);
       },
       resumable: () => reject(new Error('The connection was lost')),
     });
-    promise.then(reply => resolve({ status: reply.statusCode, bytes: reply.bytesWritten }), reject);
+    promise.then(end => resolve(toReply(end.statusCode, end.bytesWritten, end.headers)), reject);
 
     abort = () => {
       reject(new Error('The download was stopped'));

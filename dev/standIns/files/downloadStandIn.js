@@ -51,14 +51,18 @@ export function createDownloadStandIn({ os, volume, isOnline, hasServer }) {
     checkConnection(signal);
     const request = { headers: options.headers, cache: 'no-store', signal };
     const response = await network.fetch(options.fromUrl, request);
-    const statusCode = response.status;
     const contentLength = Number(response.headers.get('Content-Length') ?? -1);
-    options.begin?.({ jobId, statusCode, contentLength });
-    if (!response.ok) return { jobId, statusCode, bytesWritten: 0, body: await response.text() };
+    const reply = {
+      jobId,
+      statusCode: response.status,
+      headers: Object.fromEntries(response.headers),
+    };
+    options.begin?.({ ...reply, contentLength });
+    if (!response.ok) return { ...reply, bytesWritten: 0, body: await response.text() };
 
     const bytes = await receive(response, options, connection);
     volume.write(options.toFile, bytes);
-    return { jobId, statusCode, bytesWritten: bytes.length };
+    return { ...reply, bytesWritten: bytes.length };
   }
 
   return {

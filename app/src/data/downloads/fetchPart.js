@@ -4,9 +4,10 @@ import { DownloadError, failureOfStatus } from './failures.js';
 
 const PARTIAL_CONTENT = 206;
 
-function failureOfReply({ status, bytes }, part, packageBytes) {
+function failureOfReply({ status, bytes, type }, part, packageBytes) {
   if (status === PARTIAL_CONTENT) return bytes < part.length ? 'connection' : null;
-  if (status >= 400) return failureOfStatus(status);
+  // Our server refuses in JSON. A captive portal's page can come with any status, even a 404.
+  if (type.includes('json') || status >= 500) return failureOfStatus(status);
   return bytes === packageBytes ? 'rangeIgnored' : 'signInPage';
 }
 

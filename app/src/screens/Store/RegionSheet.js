@@ -26,6 +26,11 @@ export function RegionSheet({ region, onClose }) {
   const status = useRegionStatus(region);
   const { showArea, cancel, remove } = useRegionActions(region, status);
 
+  function handleDelete() {
+    onClose();
+    remove();
+  }
+
   const actions = (
     <>
       <ButtonRow>
@@ -36,7 +41,12 @@ export function RegionSheet({ region, onClose }) {
         <PillButton kind="plain" label={t('store.actions.cancel.label')} onPress={cancel} />
       )}
       {status.isInstalled && (
-        <PillButton kind="danger" icon={Trash} label={t('store.delete.action')} onPress={remove} />
+        <PillButton
+          kind="danger"
+          icon={Trash}
+          label={t('store.delete.action')}
+          onPress={handleDelete}
+        />
       )}
     </>
   );
