@@ -2,13 +2,14 @@ const SELECT_HIGHLIGHTS = `SELECT id, title, note, category, lon, lat, photo_pat
   created_at AS createdAt, updated_at AS updatedAt FROM highlights`;
 
 const WHOLE_WORLD = [-180, -90, 180, 90];
+const NO_LIMIT = -1;
 
 /** All highlights, or those within `bbox`, newest first. */
-export function listHighlights(database, { bbox = WHOLE_WORLD } = {}) {
+export function listHighlights(database, { bbox = WHOLE_WORLD, limit = NO_LIMIT } = {}) {
   return database.all(
     `${SELECT_HIGHLIGHTS} WHERE lon >= ? AND lat >= ? AND lon <= ? AND lat <= ?
-     ORDER BY created_at DESC, id`,
-    bbox,
+     ORDER BY created_at DESC, id LIMIT ?`,
+    [...bbox, limit],
   );
 }
 

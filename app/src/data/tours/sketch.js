@@ -1,4 +1,3 @@
-import { nearestOnStep } from '@radblatt/shared/geo/distance.js';
 import { profileOf } from '@radblatt/shared/track/profile.js';
 
 const SKETCH_POINTS = 24;
@@ -10,13 +9,4 @@ export function sketchOf(track) {
     Number(lat.toFixed(4)),
     Number.isFinite(heightM) ? Math.round(heightM) : null,
   ]);
-}
-
-/** Roughly how far it is to the nearest place on the tour, which need not be its start. */
-export function distanceToSketchM(position, sketch) {
-  let nearestM = Infinity;
-  for (let index = 1; index < sketch.length; index++) {
-    nearestM = Math.min(nearestM, nearestOnStep(position, sketch[index - 1], sketch[index]).offM);
-  }
-  return nearestM;
 }

@@ -5,6 +5,8 @@ import { joinChunks, unpackChunk } from './trackChunks.js';
 const SUMMARY_COLUMNS = `id, type, origin, region_id, name, length_km, ascent_m, descent_m,
   duration_s, west, south, east, north, sketch, created_at, updated_at`;
 
+const bboxOfRow = row => [row.west, row.south, row.east, row.north];
+
 function summaryOf(row) {
   return {
     id: row.id,
@@ -16,7 +18,7 @@ function summaryOf(row) {
     ascentM: row.ascent_m,
     descentM: row.descent_m,
     durationS: row.duration_s,
-    bbox: [row.west, row.south, row.east, row.north],
+    bbox: bboxOfRow(row),
     sketch: JSON.parse(row.sketch),
     createdAt: row.created_at,
     updatedAt: row.updated_at,
@@ -27,6 +29,29 @@ function summaryOf(row) {
 export async function listTours(database, { type }) {
   const rows = await database.all(`SELECT ${SUMMARY_COLUMNS} FROM tours WHERE type = ?`, [type]);
   return rows.map(summaryOf);
+}
+
+/** Every tour, as `{id, name, regionId, bbox}`. */
+export async function listTourNames(database) {
+  const rows = await database.all(
+    'SELECT id, name, region_id, west, south, east, north FROM tours',
+  );
+  return rows.map(row => ({
+    id: row.id,
+    name: row.name,
+    regionId: row.region_id,
+    bbox: bboxOfRow(row),
+  }));
+}
+
+/** The newest tours of one type whose box overlaps `bbox`, as `{id, type, regionId}`. */
+export function listToursWithin(database, { type, bbox: [west, south, east, north], limit }) {
+  return database.all(
+    `SELECT id, type, region_id AS regionId FROM tours
+     WHERE type = ? AND east >= ? AND north >= ? AND west <= ? AND south <= ?
+     ORDER BY created_at DESC, id LIMIT ?`,
+    [type, west, south, east, north, limit],
+  );
 }
 
 export async function findTour(database, tourId) {

@@ -17,3 +17,10 @@ export function useTour(tourId) {
 
   return { status: status === 'ready' && !value ? 'missing' : status, ...value, retry: reload };
 }
+
+/** A tour without its line, or null until it has been read. */
+export function useTourSummary(tourId) {
+  const { database } = useServices();
+  const load = useCallback(async () => tourId && findTour(database, tourId), [database, tourId]);
+  return useLoaded(load, useSelector(selectToursRevision)).value;
+}

@@ -1,5 +1,5 @@
+import { distanceToLinesM } from '@radblatt/shared/track/distanceToLines.js';
 import { UNIT_SYSTEMS } from '@radblatt/shared/units.js';
-import { distanceToSketchM } from '../../data/tours/sketch.js';
 
 export const NO_FILTERS = { regionId: null, lengthClass: null };
 
@@ -30,7 +30,7 @@ export function filterTours(tours, { regionId, lengthClass }, units) {
 export function sortTours(tours, position) {
   if (!position) return [...tours].sort(byName);
   return tours
-    .map(tour => ({ ...tour, distanceM: distanceToSketchM(position, tour.sketch) }))
+    .map(tour => ({ ...tour, distanceM: distanceToLinesM(position, [tour.sketch]) }))
     .sort(byDistance);
 }
 
