@@ -1,9 +1,15 @@
 export function createKeepAwake({ keepAwake }) {
+  let holderCount = 0;
+
   return {
-    /** Keeps the screen on until the returned function is called. */
+    /** Keeps the screen on until every holder has called the function that it got back. */
     hold() {
+      holderCount += 1;
       keepAwake.activateKeepAwake();
-      return () => keepAwake.deactivateKeepAwake();
+      return () => {
+        holderCount -= 1;
+        if (holderCount === 0) keepAwake.deactivateKeepAwake();
+      };
     },
   };
 }

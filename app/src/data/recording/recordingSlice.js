@@ -31,6 +31,11 @@ export function elapsedMsAt({ elapsedMs, runningSince }, now) {
   return runningSince === null ? elapsedMs : elapsedMs + Math.max(0, now - runningSince);
 }
 
+/** The time recorded, without pauses. A phone's clock can be set back, but never the time ridden. */
+export function durationSAt({ clock, ride }, now) {
+  return Math.floor(Math.max(elapsedMsAt(clock, now) / 1000, ride.movingS));
+}
+
 function run(state, at) {
   state.status = 'recording';
   state.clock.runningSince = at;
@@ -47,7 +52,7 @@ export const recordingSlice = createSlice({
       Object.assign(state, { id, startedAt: at });
       run(state, at);
     },
-    rideAdvanced(state, { payload: { ride, gps } }) {
+    rideAdvanced(state, { payload: { ride, gps = IDLE.gps } }) {
       state.ride = ride;
       state.gps = gps;
     },
