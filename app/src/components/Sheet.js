@@ -6,14 +6,14 @@ import { colors, radii, spacing } from '../theme/index.js';
 import { AppText } from './AppText.js';
 import { RoundButton } from './RoundButton.js';
 import { SheetFrame } from './SheetFrame.js';
-import { SHEET_HOST_NAME, useCoverScreens } from './SheetHost.js';
+import { SHEET_HOST_NAME, useIsCoveredSheet } from './SheetHost.js';
 import { useBackButton } from './useBackButton.js';
 
 /** A bottom sheet, open for as long as it is mounted. `actions` stay at its foot. */
 export function Sheet({ eyebrow, title, onClose, actions, children }) {
   const { t } = useTranslation();
   useBackButton(onClose);
-  useCoverScreens();
+  const isCovered = useIsCoveredSheet();
 
   const header = (
     <View style={styles.header}>
@@ -36,7 +36,7 @@ export function Sheet({ eyebrow, title, onClose, actions, children }) {
 
   return (
     <Portal hostName={SHEET_HOST_NAME}>
-      <SheetFrame label={title} header={header} onClose={onClose}>
+      <SheetFrame label={title} header={header} isCovered={isCovered} onClose={onClose}>
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"

@@ -10,7 +10,7 @@ const CLOSING_DRAG_DP = 80;
 const SLIDE = { duration: 180 };
 
 /** A sheet's backdrop and white card. It rises when mounted, and closes when dragged by its header. */
-export function SheetFrame({ label, header, onClose, children }) {
+export function SheetFrame({ label, header, isCovered, onClose, children }) {
   const insets = useSafeAreaInsets();
   const drop = useSharedValue(RISE_DP);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }), [drop]);
@@ -28,7 +28,13 @@ export function SheetFrame({ label, header, onClose, children }) {
     });
 
   return (
-    <View role="dialog" aria-modal aria-label={label} style={StyleSheet.absoluteFill}>
+    <View
+      role="dialog"
+      aria-modal={!isCovered}
+      aria-hidden={isCovered}
+      aria-label={label}
+      style={StyleSheet.absoluteFill}
+    >
       <Pressable
         accessible={false}
         tabIndex={-1}

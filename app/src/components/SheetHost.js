@@ -1,18 +1,20 @@
 import { PortalHost, PortalProvider } from '@gorhom/portal';
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 export const SHEET_HOST_NAME = 'sheets';
 
-const OpenCountContext = createContext(null);
+const OpenSheetsContext = createContext(null);
 
-/** Hides the screens from screen readers for as long as the calling sheet is mounted. */
-export function useCoverScreens() {
-  const setOpenCount = useContext(OpenCountContext);
+/** Counts the calling sheet as open while it is mounted, and says whether another lies over it. */
+export function useIsCoveredSheet() {
+  const id = useId();
+  const [openIds, setOpenIds] = useContext(OpenSheetsContext);
   useEffect(() => {
-    setOpenCount(count => count + 1);
-    return () => setOpenCount(count => count - 1);
-  }, [setOpenCount]);
+    setOpenIds(ids => [...ids, id]);
+    return () => setOpenIds(ids => ids.filter(other => other !== id));
+  }, [id, setOpenIds]);
+  return openIds.slice(0, -1).includes(id);
 }
 
 /**
@@ -20,17 +22,17 @@ export function useCoverScreens() {
  * present one of those while another, or a system picker, is still closing.
  */
 export function SheetHost({ children }) {
-  const [openCount, setOpenCount] = useState(0);
+  const [openIds, setOpenIds] = useState([]);
 
   return (
-    <OpenCountContext value={setOpenCount}>
+    <OpenSheetsContext value={[openIds, setOpenIds]}>
       <PortalProvider shouldAddRootHost={false}>
-        <View aria-hidden={openCount > 0} collapsable={false} style={styles.screens}>
+        <View aria-hidden={openIds.length > 0} collapsable={false} style={styles.screens}>
           {children}
         </View>
         <PortalHost name={SHEET_HOST_NAME} />
       </PortalProvider>
-    </OpenCountContext>
+    </OpenSheetsContext>
   );
 }
 

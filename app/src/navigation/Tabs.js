@@ -19,7 +19,8 @@ const TABS = [
   { name: 'Map', component: MapScreen, Icon: MapIcon },
   { name: 'Tours', component: ToursScreen, Icon: Route },
   { name: 'Store', component: StoreScreen, Icon: ShoppingBag },
-  { name: 'Settings', component: SettingsScreen, Icon: Settings },
+  // "Einstellungen" needs more than a quarter of a small phone.
+  { name: 'Settings', component: SettingsScreen, Icon: Settings, widthShare: 1.2 },
 ];
 
 const Tab = createBottomTabNavigator();
@@ -31,7 +32,7 @@ export function Tabs() {
   return (
     <Tab.Navigator
       screenLayout={ScreenBoundary}
-      // Android's map view loses its overlays when it is detached and attached again.
+      // Android builds its map view anew each time that is attached again.
       detachInactiveScreens={false}
       screenOptions={{
         headerShown: false,
@@ -42,7 +43,7 @@ export function Tabs() {
         tabBarAllowFontScaling: false,
       }}
     >
-      {TABS.map(({ name, component, Icon }) => (
+      {TABS.map(({ name, component, Icon, widthShare = 1 }) => (
         <Tab.Screen
           key={name}
           name={name}
@@ -51,6 +52,7 @@ export function Tabs() {
             title: t(`common.tabs.${name}`),
             tabBarAccessibilityLabel: t(`common.tabs.${name}`),
             tabBarButtonTestID: `tab-${name}`,
+            tabBarItemStyle: { flex: widthShare },
             tabBarIcon: ({ color, focused }) => (
               <Icon color={color} size={sizes.icon} strokeWidth={focused ? 2.4 : 1.8} />
             ),

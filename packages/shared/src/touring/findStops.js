@@ -1,7 +1,7 @@
 /** For each kind of stop, how far off the line a rider would go for it. */
 export const REACH_M_BY_KIND = {
-  water: 500,
-  food: 500,
+  water: 1000,
+  food: 1000,
   shop: 1000,
   campsite: 2000,
   lodging: 2000,

@@ -9,7 +9,7 @@ export function RideLayer() {
 
   return (
     <>
-      <TourLine track={course.track} />
+      <TourLine track={course.track} hasArrows={false} />
       <DistanceMarks course={course} />
       <WayBackLine />
     </>
