@@ -21,6 +21,10 @@ export const townRadiusKm = town => 0.15 + Math.sqrt(town.population) / 140;
 export function createLand(random) {
   const noise2D = createNoise2D(random);
   const noise = ([east, north], sizeKm) => noise2D(east / sizeKm + sizeKm, north / sizeKm);
+  const warped = ([east, north], sizeKm, byKm) => [
+    east + byKm * noise([east, north], sizeKm),
+    north + byKm * noise([north, east], sizeKm),
+  ];
 
   const riverNorthAt = east =>
     -1.1 + 0.09 * east + 0.45 * Math.cos(east / 1.9) + 0.22 * noise([east, 0], 1.5);
@@ -32,8 +36,7 @@ export function createLand(random) {
   const streams = Object.entries(STREAMS).map(([name, course]) => {
     const mouthEast = course.at(-1)[0] + 0.5;
     const mouth = [mouthEast, riverNorthAt(mouthEast)];
-    const meander = spot =>
-      shifted(spot, 3 * noise(spot, 1.3), 0.14 * ease(distanceKm(spot, mouth), 0.5));
+    const meander = spot => warped(spot, 0.9, 0.09 * ease(distanceKm(spot, mouth), 0.5));
     return { name, line: rounded([...course, mouth], 5).map(meander) };
   });
 
@@ -55,7 +58,8 @@ export function createLand(random) {
     ease(fromStreamKm(spot) + 0.1, 1.7) * ease(Math.abs(northOfRiverKm(spot)) - 0.7, 2.2);
 
   function heightM(spot) {
-    const dome = (top, radiusKm) => Math.exp(-((distanceKm(spot, top) / radiusKm) ** 2));
+    const spurs = 1 + 0.3 * noise(spot, 2.3) + 0.12 * noise(spot, 0.9);
+    const dome = (top, radiusKm) => Math.exp(-(((spurs * distanceKm(spot, top)) / radiusKm) ** 2));
     const peaks = Object.values(PEAKS).reduce((sum, top) => sum + dome(top, 1.1), 0);
     const hillsM = HILL_M * (1 + (1 - peaks) * (0.5 * noise(spot, 4.5) + 0.16 * noise(spot, 1.6)));
     const floorM =
@@ -63,7 +67,9 @@ export function createLand(random) {
       RIVER_FALL_M_PER_KM * spot[0] +
       UPLAND_RISE_M_PER_KM * Math.abs(northOfRiverKm(spot));
     const landM =
-      floorM + hilliness(spot) * hillsM + PEAK_M * (peaks + 0.5 * dome(CASTLE.spot, 0.5));
+      floorM +
+      hilliness(spot) ** (spurs * spurs) * hillsM +
+      PEAK_M * (peaks + 0.5 * dome(CASTLE.spot, 0.5));
     return LAKE.levelM + (landM - LAKE.levelM) * ease(fromLakeKm(spot), 1.4);
   }
 
@@ -79,7 +85,7 @@ export function createLand(random) {
 
   /** Above zero in a wood. */
   function woodiness(spot) {
-    const patches = 0.6 * noise(spot, 3.7) + 0.4 * noise(spot, 1.2) + 0.22 * noise(spot, 0.4);
+    const patches = 0.6 * noise(spot, 3.7) + 0.45 * noise(spot, 1.7) + 0.13 * noise(spot, 0.5);
     return Math.min(
       patches + 0.4 * hilliness(spot) - 0.45,
       fromLakeKm(spot),
@@ -87,5 +93,15 @@ export function createLand(random) {
     );
   }
 
-  return { river, streams, shore, heightM, woodiness, fromTownKm, fromLakeKm, northOfRiverKm };
+  return {
+    river,
+    streams,
+    shore,
+    noise,
+    heightM,
+    woodiness,
+    fromTownKm,
+    fromLakeKm,
+    northOfRiverKm,
+  };
 }

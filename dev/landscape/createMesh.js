@@ -8,8 +8,8 @@ const TOWN_BLOCK_KM = 0.15;
 const BANK_KM = 0.11;
 const LONGEST_LINK_KM = 0.62;
 
-function scatter(spacingKm, random) {
-  const jitter = value => value + (random() - 0.5) * spacingKm * 0.7;
+function scatter(spacingKm, strayKm, random) {
+  const jitter = value => value + (2 * random() - 1) * strayKm;
   return range(-HALF_WIDTH_KM, HALF_WIDTH_KM, spacingKm).flatMap(east =>
     range(-HALF_HEIGHT_KM, HALF_HEIGHT_KM, spacingKm).map(north => [jitter(east), jitter(north)]),
   );
@@ -24,12 +24,13 @@ export function createMesh(land, random) {
     land.fromLakeKm(spot) > BANK_KM && Math.abs(land.northOfRiverKm(spot)) > BANK_KM;
   const spots = [
     ...Object.values(TOWNS).map(town => town.spot),
-    ...scatter(FIELD_KM, random).filter(spot => land.fromTownKm(spot) > 0.05),
-    ...scatter(TOWN_BLOCK_KM, random).filter(spot => land.fromTownKm(spot) < 0),
+    ...scatter(FIELD_KM, 0.09, random).filter(spot => land.fromTownKm(spot) > 0.05),
+    ...scatter(TOWN_BLOCK_KM, 0.025, random).filter(spot => land.fromTownKm(spot) < 0),
   ].filter(isDry);
   const knots = spots.map(spot => ({
     spot,
     heightM: land.heightM(spot),
+    landPrice: 1.6 + 1.2 * land.noise(spot, 1.1),
     isInTown: land.fromTownKm(spot) < 0,
     isNorthOfRiver: land.northOfRiverKm(spot) > 0,
     links: new Map(),

@@ -47,9 +47,10 @@ function drawBuiltLinks(osm, { knots }, fixedKnots) {
   }
 
   for (const start of knots.filter(isWayEnd)) {
-    for (const [next, { tags, isBridge, wayId }] of start.links) {
+    for (const [next, { tags, isBridge, builtFrom, wayId }] of start.links) {
       if (!tags || wayId) continue;
       const path = followWay(start, next, isWayEnd);
+      if (builtFrom !== start) path.reverse();
       const line = rounded(path.map(knot => knot.spot)).map(toPosition);
       const id = osm.way(line, { ...tags, bridge: isBridge ? 'yes' : undefined });
       for (const link of linksAlong(path)) link.wayId = id;

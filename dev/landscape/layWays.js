@@ -3,7 +3,7 @@ import { CASTLE, LAKE, RAIL_TRAIL, RAILWAY, ROADS, spotOf, TOWNS } from './plan.
 import { between, distanceKm, shifted, stepsOf } from './spots.js';
 
 const HAMLET_COUNT = 84;
-const TRACK_COUNT = 620;
+const TRACK_COUNT = 900;
 const LANES_PER_TOWN = 3;
 
 const LANE = { highway: 'unclassified', surface: 'asphalt' };
@@ -29,18 +29,18 @@ const STREET_NAMES = [
 const isBuilt = knot => builtLinks(knot).length > 0;
 const isOnRoad = knot => builtLinks(knot).some(link => !link.tags.railway);
 
-/** Builders shun slopes above `easyPercent` and new bridges, and gladly share an existing road. */
+/** Builders shun slopes above `easyPercent` and new bridges, and share a road rather than double it. */
 function buildersPrice({ easyPercent, sharedPrice }) {
   return (link, knot) => {
     if (link.tags) return link.tags.railway ? 50 : sharedPrice;
-    return (
-      1 + (link.percent / easyPercent) ** 2 + (link.isBridge ? 14 : 0) + (isBuilt(knot) ? 1.5 : 0)
-    );
+    const isBesideAWay = !knot.isInTown && [...knot.links.keys()].some(isBuilt);
+    const slopePrice = (link.percent / easyPercent) ** 2;
+    return knot.landPrice + slopePrice + (link.isBridge ? 14 : 0) + (isBesideAWay ? 1.6 : 0);
   };
 }
-const AS_RAILWAY = buildersPrice({ easyPercent: 2.5, sharedPrice: 50 });
-const AS_ROAD = buildersPrice({ easyPercent: 5, sharedPrice: 0.9 });
-const AS_LANE = buildersPrice({ easyPercent: 7, sharedPrice: 1.3 });
+const AS_RAILWAY = buildersPrice({ easyPercent: 1.8, sharedPrice: 50 });
+const AS_ROAD = buildersPrice({ easyPercent: 6, sharedPrice: 2.4 });
+const AS_LANE = buildersPrice({ easyPercent: 7, sharedPrice: 2.5 });
 
 /** The cheapest path through some knots, in their order. */
 export function pathThrough(knots, priceOf) {
@@ -49,14 +49,17 @@ export function pathThrough(knots, priceOf) {
 }
 
 /** Builds along a path, first easing its zigzags by moving the knots that nothing else uses yet. */
-function build(path, tags, easingPasses = 2) {
+function build(path, tags, easingPasses = 1) {
   for (let pass = 0; pass < easingPasses; pass += 1) {
     for (const [before, knot] of path.slice(1, -1).entries()) {
       const straightened = between(path[before].spot, path[before + 2].spot, 0.5);
       if (!isBuilt(knot)) knot.spot = between(knot.spot, straightened, 0.5);
     }
   }
-  for (const [from, to] of stepsOf(path)) from.links.get(to).tags ??= tags;
+  for (const [from, to] of stepsOf(path)) {
+    const link = from.links.get(to);
+    if (!link.tags) Object.assign(link, { tags, builtFrom: from });
+  }
   return path;
 }
 
@@ -73,10 +76,14 @@ function layRiverPath({ knotAt }, land) {
 
 /** Joins each knot by a lane to its nearest few among `others`. */
 function layLanes(knots, others, count) {
+  const neighbours = new Map();
   for (const knot of knots) {
     const awayKm = other => distanceKm(knot.spot, other.spot);
     const nearest = others.filter(other => other !== knot).sort((a, b) => awayKm(a) - awayKm(b));
-    for (const other of nearest.slice(0, count)) build(pathThrough([knot, other], AS_LANE), LANE);
+    neighbours.set(knot, nearest.slice(0, count));
+    for (const other of neighbours.get(knot)) {
+      if (!neighbours.get(other)?.includes(knot)) build(pathThrough([knot, other], AS_LANE), LANE);
+    }
   }
 }
 
@@ -107,9 +114,10 @@ function layTracks({ knots, knotAt }, { random, pick }) {
 function layStreets({ knots }, { random, pick }) {
   for (const knot of knots.filter(each => each.isInTown)) {
     const tags = { highway: 'residential', name: pick(STREET_NAMES) };
-    build(cheapestPath(knot, isOnRoad, AS_LANE), tags, 1);
-    const [neighbour, link] = pick([...knot.links]);
-    if (neighbour.isInTown && link.km < 0.17 && random() < 0.9) build([knot, neighbour], tags);
+    build(cheapestPath(knot, isOnRoad, AS_LANE), tags, 0);
+    for (const [neighbour, link] of knot.links) {
+      if (neighbour.isInTown && link.km < 0.17 && random() < 0.45) build([knot, neighbour], tags);
+    }
   }
 }
 
@@ -128,7 +136,7 @@ export function layWays(mesh, land, chance) {
   };
   const railTrail = build(pathThrough(knotsAt(RAIL_TRAIL.stops, 0.6), AS_RAILWAY), trailTags, 8);
 
-  for (const { stops, tags } of ROADS) build(pathThrough(knotsAt(stops), AS_ROAD), tags, 3);
+  for (const { stops, tags } of ROADS) build(pathThrough(knotsAt(stops), AS_ROAD), tags, 2);
   const riverPath = layRiverPath(mesh, land);
 
   const towns = knotsAt(Object.keys(TOWNS));

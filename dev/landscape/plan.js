@@ -52,7 +52,7 @@ export const LAKE = {
   name: 'Felgensee',
   spot: [-0.9, -5],
   radiusKm: 1.05,
-  levelM: 700,
+  levelM: 708,
   landings: [
     [0.4, -4.3],
     [-2, -5.8],
