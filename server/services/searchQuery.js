@@ -5,9 +5,15 @@ import { townTerm } from '../publishing/places/searchTerms.js';
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 // This many letters tell names apart well enough to fetch the candidates.
 const MAX_CORRECTED_LETTERS = 12;
+const MAX_WORDS = 8;
+// Shorter words, such as "am" and "der", are often left out or got wrong.
+const MIN_KEYWORD_LETTERS = 4;
+const HOUSE_NUMBER_OR_POSTCODE = / \d+[a-z]?\b|^\d{4,5} /g;
+
 // "Bad Wörishofen" is the town, before it is a bath in Wörishofen.
 const NAMED_TOWN_COST = 0.05;
 const UNFINISHED_TOWN_COST = 0.3;
+const ANY_ORDER_COST = 0.2;
 
 /** Every text that one missing, extra, wrong or swapped letter would turn into `typed`. */
 function correctionsOf(typed) {
@@ -29,43 +35,62 @@ function correctionsOf(typed) {
 /** Each way to cut folded words in two, since "Poststraße Isny" is a name and a town. */
 function pairsOf(spelling) {
   const words = spelling.split(' ');
-  return words.slice(1).map((_, index) => ({
+  return words.slice(1, MAX_WORDS).map((_, index) => ({
     head: words.slice(0, index + 1).join(''),
     tail: words.slice(index + 1).join(''),
   }));
 }
 
-function createPairMatcher(name, town) {
-  const matchName = createNameMatcher(name);
-  return (foldedName, placeTown) => {
-    if (!placeTown.startsWith(town)) return 0;
-    return matchName(foldedName) - (placeTown === town ? NAMED_TOWN_COST : UNFINISHED_TOWN_COST);
+// Each of these reads the query in one way, and returns a function that scores `{names, town}`.
+
+function asName(text) {
+  const matchName = createNameMatcher(text);
+  return ({ names }) => Math.max(...names.map(matchName));
+}
+
+function asNameAndTown(name, town) {
+  const matchName = asName(name);
+  return place => {
+    if (!place.town.startsWith(town)) return 0;
+    return matchName(place) - (place.town === town ? NAMED_TOWN_COST : UNFINISHED_TOWN_COST);
   };
 }
 
+function asKeywords(keywords) {
+  const matchers = keywords.map(asName);
+  return ({ names, town }) =>
+    Math.min(...matchers.map(match => match({ names: [...names, town] }))) - ANY_ORDER_COST;
+}
+
 /**
- * Reads what a rider typed. `prefixes`, `pairs` and `corrections()` are what to look up, and
- * `match(place)` says from 0 to 1 how well a place that was found fits.
+ * Reads what a rider typed. `prefixes` and `pairs` are what to look up first, `guesses()` what to
+ * try when they find little, and `match(place)` says from 0 to 1 how well a place fits.
  */
 export function readSearchQuery(text) {
-  const spellings = foldQuery(text);
+  const typed = foldQuery(text);
+  const withoutNumbers = typed[0]?.replace(HOUSE_NUMBER_OR_POSTCODE, '') ?? '';
+  const spellings = [...new Set([...typed, withoutNumbers])].filter(Boolean);
   const prefixes = [...new Set(spellings.map(withoutSpaces))];
   const pairs = spellings.flatMap(pairsOf);
-  const matchers = [
-    createNameMatcher(text),
-    ...pairs.flatMap(({ head, tail }) => [
-      createPairMatcher(head, tail),
-      createPairMatcher(tail, head),
-    ]),
+  const longWords = withoutNumbers
+    .split(' ', MAX_WORDS)
+    .filter(word => word.length >= MIN_KEYWORD_LETTERS);
+  const keywords = longWords.length > 1 ? longWords : [];
+
+  const readings = [
+    asName(text),
+    asName(withoutNumbers),
+    ...pairs.flatMap(({ head, tail }) => [asNameAndTown(head, tail), asNameAndTown(tail, head)]),
+    ...(keywords.length > 0 ? [asKeywords(keywords)] : []),
   ];
 
   return {
     prefixes,
     pairs,
-    corrections: () => [...new Set(prefixes.flatMap(correctionsOf))],
+    guesses: () => [...new Set([...keywords, ...prefixes.flatMap(correctionsOf)])],
     match({ foldedNames, near }) {
-      const town = near && pairs.length > 0 ? townTerm(near) : '';
-      return Math.max(...foldedNames.flatMap(name => matchers.map(matcher => matcher(name, town))));
+      const place = { names: foldedNames, town: townTerm(near ?? '') };
+      return Math.max(...readings.map(match => match(place)));
     },
   };
 }

@@ -3,7 +3,6 @@ import { rankPlace } from '@radblatt/shared/places/rankPlace.js';
 import { readSearchQuery } from './searchQuery.js';
 
 const MAX_RESULTS = 15;
-const MAX_CANDIDATES_PER_CORRECTION = 5;
 // Folding makes "Münster" and "Munster" equal. The one that is spelled as typed comes first.
 const SAME_SPELLING_BONUS = 0.08;
 
@@ -31,29 +30,23 @@ function toResult(place) {
 /** `listCountries()` gives the countries of the published regions; nothing else is found. */
 export function createSearchService({ searchRepository, listCountries }) {
   async function findAsTyped({ prefixes, pairs }, scope) {
-    const lookUp = { prefixes, pairs, ...scope, limit: MAX_RESULTS };
-    const byName = await searchRepository.findByName(lookUp);
-    return pairs.length > 0
-      ? [...byName, ...(await searchRepository.findByNameAndTown(lookUp))]
-      : byName;
+    const byName = await searchRepository.findByName({ prefixes, ...scope });
+    if (pairs.length === 0) return byName;
+    return [...byName, ...(await searchRepository.findByNameAndTown({ pairs, ...scope }))];
   }
 
-  async function findCorrected(query, scope) {
-    const prefixes = await searchRepository.keepKnownPrefixes(query.corrections());
-    return searchRepository.findByName({
-      prefixes,
-      ...scope,
-      limit: MAX_CANDIDATES_PER_CORRECTION,
-    });
+  async function findByGuessing(query, scope) {
+    const prefixes = await searchRepository.keepKnownPrefixes(query.guesses());
+    return searchRepository.findByName({ prefixes, ...scope });
   }
 
   return {
     /** The places that `text` most likely means to someone at `position`, which may be null. */
     async search(text, position) {
       const query = readSearchQuery(text);
-      const scope = { position, countries: await listCountries() };
+      const scope = { position, countries: await listCountries(), limit: MAX_RESULTS };
       const places = await findAsTyped(query, scope);
-      if (places.length < MAX_RESULTS) places.push(...(await findCorrected(query, scope)));
+      if (places.length < MAX_RESULTS) places.push(...(await findByGuessing(query, scope)));
       return rank(places, { text, query, position }).slice(0, MAX_RESULTS).map(toResult);
     },
   };

@@ -9,8 +9,8 @@ const LOCATED_BY_A_TOWN = new Set(['city', 'town', 'village']);
 const reachM = settlement => 400 + 14 * Math.sqrt(settlement.population);
 
 /**
- * A function from a place `{type, name, lon, lat}` to the settlement that best says where it is, or
- * null. A street gets the village or town that it lies in; a village gets the town nearby.
+ * A function from a place `{type, population, lon, lat}` to the settlement that best says where it
+ * is, or null. A street gets the village or town that it lies in; these get a larger town nearby.
  */
 export function createTownFinder(settlements) {
   if (settlements.length === 0) return () => null;
@@ -33,7 +33,7 @@ export function createTownFinder(settlements) {
   return place => {
     const isEligible = settlement =>
       !LOCATED_BY_A_TOWN.has(place.type) ||
-      (settlement.type !== 'village' && settlement.name !== place.name);
+      (settlement.type !== 'village' && settlement.population > place.population);
     const [nearM, farM] = SEARCH_RADII_M;
     return findBest(place, nearM, isEligible) ?? findBest(place, farM, isEligible);
   };

@@ -26,7 +26,10 @@ const SIGHTS = {
   natural: ['cave_entrance'],
   waterway: ['waterfall'],
 };
-const SIGHTS_IF_FAMOUS = { amenity: ['place_of_worship'], man_made: ['lighthouse', 'windmill'] };
+const SIGHTS_IF_FAMOUS = {
+  amenity: ['place_of_worship', 'townhall'],
+  man_made: ['lighthouse', 'windmill'],
+};
 const WATERS = { natural: ['water'], landuse: ['reservoir'] };
 const NOT_LAKES = {
   water: ['river', 'canal', 'stream', 'lock', 'wastewater'],
