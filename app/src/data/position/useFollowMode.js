@@ -2,8 +2,10 @@ import { useDispatch, useSelector } from 'react-redux';
 import { selectSettings } from '../settings/settingsSlice.js';
 import { locateRider, toggleHeadingUp } from './locationAccess.js';
 import { selectHeadingDeg, selectIsFollowing, selectPosition } from './positionSlice.js';
+import { useForegroundSelector } from './useForegroundSelector.js';
 
 const selectIsHeadingUp = state => selectSettings(state).headingUp;
+const selectUpwardDeg = state => (selectIsHeadingUp(state) ? selectHeadingDeg(state) : 0);
 
 export function useFollowMode() {
   const dispatch = useDispatch();
@@ -18,7 +20,7 @@ export function useFollowMode() {
 /** Where a map that follows the rider looks, and which direction is up. Either may be null. */
 export function useFollowedView() {
   return {
-    position: useSelector(selectPosition),
-    headingDeg: useSelector(state => (selectIsHeadingUp(state) ? selectHeadingDeg(state) : 0)),
+    position: useForegroundSelector(selectPosition),
+    headingDeg: useForegroundSelector(selectUpwardDeg),
   };
 }

@@ -1,8 +1,8 @@
-import { useSelector } from 'react-redux';
 import { selectFix, selectRoughPosition } from './positionSlice.js';
+import { useForegroundSelector } from './useForegroundSelector.js';
 
 /** The latest fix, or null. It changes every second, so keep it to small components. */
-export const useFix = () => useSelector(selectFix);
+export const useFix = () => useForegroundSelector(selectFix);
 
 /** The rider's `[lon, lat]` to within 100 m, or null. */
-export const useRoughPosition = () => useSelector(selectRoughPosition);
+export const useRoughPosition = () => useForegroundSelector(selectRoughPosition);

@@ -22,8 +22,9 @@ const isIn = (status, getState) => selectRecording(getState()).status === status
 export const beginRecording =
   () =>
   async (dispatch, getState, { device }) => {
-    // Before the start, because Android counts its own prompt as leaving the app.
-    await device.permissions.requestNotifications();
+    // Before the start, because Android counts its own prompt as leaving the app. The ride is
+    // recorded whatever comes of it.
+    await Promise.allSettled([device.permissions.requestNotifications()]);
     if (!isIn('idle', getState)) return;
     dispatch(recordingStarted({ id: uuid(), at: Date.now() }));
     dispatch(followStarted());

@@ -5,6 +5,7 @@ import {
   askForLocationAlways,
   openLocationSettings,
 } from '../position/locationAccess.js';
+import { useForegroundSelector } from '../position/useForegroundSelector.js';
 import { selectIsForeground } from '../system/systemSlice.js';
 import {
   durationSAt,
@@ -28,7 +29,7 @@ export const useHasRecording = () => useSelector(selectHasRecording);
 
 export const useCanRecordInBackground = () => useSelector(selectCanRecordInBackground);
 
-export const useRecordedRide = () => useSelector(state => selectRecording(state).ride);
+export const useRecordedRide = () => useForegroundSelector(state => selectRecording(state).ride);
 
 function useEverySecond(isTicking) {
   const [, tick] = useReducer(count => count + 1, 0);
@@ -41,7 +42,7 @@ function useEverySecond(isTicking) {
 
 /** The recording as the rider sees it, kept up to the second. */
 export function useLiveRecording() {
-  const recording = useSelector(selectRecording);
+  const recording = useForegroundSelector(selectRecording);
   const { status, startedAt, ride, gps } = recording;
   const isRecording = status === 'recording';
   useEverySecond(useSelector(selectIsForeground) && isRecording);
