@@ -96,6 +96,17 @@ describe('a route', () => {
   });
 });
 
+it.each([
+  ['gzip', 'gzip'],
+  ['identity', undefined],
+])('encodes a route for a client that accepts %s', async (accepted, encoding) => {
+  const { headers, body } = await postRoute({ from: VILLAGE, to: FARM }).set(
+    'Accept-Encoding',
+    accepted,
+  );
+  expect([headers['content-encoding'], body.surfaceKm.paved]).toEqual([encoding, 1.112]);
+});
+
 describe('refusals', () => {
   it.each([
     ['TOO_FAR_FROM_WAY', 'in the wilds', [10.34, 47.74]],
