@@ -23,6 +23,10 @@ export function blockBox({ z = CYCLE_MAP_NATIVE_ZOOM, x, y, size }) {
   return [left, top - size * TILE_DP, left + size * TILE_DP, top];
 }
 
+export function boxAround([x, y], [width, height]) {
+  return [x - width / 2, y - height / 2, x + width / 2, y + height / 2];
+}
+
 export function growBox([left, bottom, right, top], margin) {
   return [left - margin, bottom - margin, right + margin, top + margin];
 }

@@ -18,9 +18,9 @@ export const palette = {
     settlement: '#efe4e0',
     industry: '#e9e6ed',
   },
-  building: '#c9bcb2',
+  building: '#d0c2b8',
   shadow: '#6f7890',
-  contour: '#b48a5a',
+  contour: '#c0905a',
   contourText: '#8f6a3e',
 
   water: '#b3dbee',
@@ -30,14 +30,14 @@ export const palette = {
   railway: '#55524f',
 
   // These differ in lightness and along blue–yellow, which red-green colour blindness leaves intact.
-  traffic: { none: '#00625f', light: '#4a9f2c', moderate: '#ffc845', heavy: '#ee8f8c' },
-  roadEdge: { moderate: '#a17412', heavy: '#a03c44' },
+  traffic: { none: '#00625f', light: '#45a02a', moderate: '#ffd978', heavy: '#f4aaa4' },
+  roadEdge: { moderate: '#b58a2e', heavy: '#b8575a' },
   closed: '#d9d7d4',
   closedEdge: '#a9a6a2',
   streetEdge: '#b5aba0',
-  hairline: '#9c9284',
+  hairline: '#8d8c88',
 
-  band: { national: '#e64fb8', regional: '#b06be6', local: '#cfa6ee' },
+  band: { national: '#e64fb8', regional: '#b06be6', local: '#c99bee' },
   shield: { national: '#a3127a', regional: '#7a35b0', local: '#7a35b0' },
 
   service: '#84451c',

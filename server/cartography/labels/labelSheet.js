@@ -1,5 +1,5 @@
 import { boxHolds } from '../mercator.js';
-import { createInkMeter } from './inkMeter.js';
+import { createInkMeter } from '../lines/inkMeter.js';
 import { contourWishes, riverWishes } from './lineWishes.js';
 import { nameWish, peakWish } from './nameWishes.js';
 import { placeLabels } from './placeLabels.js';
@@ -9,6 +9,17 @@ import { climbWishes, ferryWishes, roadNumberWishes, stepsWishes } from './wayWi
 
 const INK_BY_RANK = { quiet: 2, busy: 2, gravel: 1, closed: 1 };
 const BAND_INK = 4;
+const INK_CELL_DP = 2;
+
+/** The lines that labels should keep off, weighted by how much a rider would miss them. */
+function measureInk({ area, network }) {
+  const ink = createInkMeter(area, INK_CELL_DP);
+  for (const { points, rank } of network.lines) {
+    if (rank in INK_BY_RANK) ink.add(points, INK_BY_RANK[rank]);
+  }
+  for (const { points } of network.bands) ink.add(points, BAND_INK);
+  return ink;
+}
 
 /** Everything that could be written or marked on a sheet. Where room is short, the first wins. */
 function listWishes({ area, network, places, services, junctions, rivers }, terrain) {
@@ -42,19 +53,14 @@ function listWishes({ area, network, places, services, junctions, rivers }, terr
  * of later sheets are placed on trial, so that a hamlet here cannot take the room of a town there.
  */
 export function labelSheet(sheet, { terrain, settled }) {
-  const { box, area, network } = sheet;
+  const { box, area } = sheet;
   const [left, bottom, , top] = box;
   const isOpen = ({ anchor: [x, y] }) => y < bottom || (y < top && x >= left);
   const isNear = ({ anchor }) => boxHolds(area, anchor);
 
-  const inkUnder = createInkMeter(area, [
-    ...network.lines
-      .filter(line => line.rank in INK_BY_RANK)
-      .map(({ points, rank }) => ({ points, weight: INK_BY_RANK[rank] })),
-    ...network.bands.map(({ points }) => ({ points, weight: BAND_INK })),
-  ]);
   const wishes = listWishes(sheet, terrain).filter(wish => isNear(wish) && isOpen(wish));
-  return placeLabels(wishes, { settled: settled.filter(isNear), inkUnder }).filter(label =>
-    boxHolds(box, label.anchor),
-  );
+  return placeLabels(wishes, {
+    settled: settled.filter(isNear),
+    inkUnder: measureInk(sheet).under,
+  }).filter(label => boxHolds(box, label.anchor));
 }

@@ -18,15 +18,17 @@ export function wishesAlong(points, { mark, smoothing, offsets, ...limits }) {
 }
 
 export function riverWishes(rivers) {
-  const courses = joinAlike(splitAtJunctions(rivers), edge => ({ name: edge.way.name }));
-  return courses.flatMap(({ name, points }) =>
+  const courses = joinAlike(splitAtJunctions(rivers), edge => ({
+    name: edge.way.name,
+    isWide: edge.way.isWide,
+  }));
+  return courses.flatMap(({ name, isWide, points }) =>
     wishesAlong(points, {
       mark: { kind: 'river', text: shortName(name) },
       smoothing: 2,
-      offsets: [9, -9],
-      group: `river ${name}`,
-      spacing: 300,
-      maxInk: 6,
+      offsets: isWide ? [0] : [9, -9],
+      spacing: { [`river ${name}`]: 300 },
+      maxInk: 10,
     }),
   );
 }
@@ -38,8 +40,7 @@ export function contourWishes(terrain, box) {
         mark: { kind: 'contour', text: String(heightM) },
         smoothing: 0,
         offsets: [0],
-        group: 'contour',
-        spacing: 130,
+        spacing: { contour: 130 },
         maxInk: 0,
       }),
   );

@@ -4,12 +4,12 @@ import { optionAt, optionsAround } from './options.js';
 const PEAK_SIGN_DP = [7, 7];
 
 const RULES_BY_TYPE = {
-  city: { gaps: [4, 14, 26, 40] },
-  town: { gaps: [4, 12, 22, 34] },
-  village: { gaps: [3, 10, 18, 26] },
-  suburb: { gaps: [2, 10, 18], group: 'minor place', spacing: 60, maxInk: 45 },
-  hamlet: { gaps: [3, 7], group: 'minor place', spacing: 66, maxInk: 10 },
-  lake: { gaps: [6, 14], group: 'lake', spacing: 60, maxInk: 20 },
+  city: { gaps: [2, 12, 24] },
+  town: { gaps: [2, 10, 18, 28] },
+  village: { gaps: [3, 9, 16] },
+  suburb: { gaps: [2, 10, 18], spacing: { minorPlace: 60 }, maxInk: 45 },
+  hamlet: { gaps: [3, 7], spacing: { minorPlace: 66 }, maxInk: 10 },
+  lake: { gaps: [6, 14], spacing: { lake: 60 }, maxInk: 20 },
 };
 
 /** The name of a settlement or lake: on it, or beside it where that hides less of the network. */
@@ -36,5 +36,5 @@ export function peakWish({ name, ele, point }) {
       cost: option.cost,
     }));
   }
-  return { anchor: point, listOptions, group: 'peak', spacing: 100, maxInk: 20 };
+  return { anchor: point, listOptions, spacing: { peak: 100 }, maxInk: 20 };
 }

@@ -5,6 +5,7 @@
 
 import { blur, range, transpose } from 'd3-array';
 import { direction, distance, lengthOf, resample } from '../lines/measure.js';
+import { boxAround } from '../mercator.js';
 import { LETTERING, measureText } from './lettering.js';
 
 const COMPASS = [
@@ -21,10 +22,6 @@ const COMPASS = [
 export const CURVE_STEP_DP = 6;
 const MIN_STRAIGHTNESS = 0.975;
 
-export function boxAround([x, y], [width, height]) {
-  return [x - width / 2, y - height / 2, x + width / 2, y + height / 2];
-}
-
 export function optionAt(point, size, mark, cost = 0) {
   return { marks: [{ ...mark, points: [point] }], boxes: [boxAround(point, size)], cost };
 }
@@ -34,7 +31,7 @@ export function optionsAround([x, y], [width, height], mark, gaps) {
   return gaps.flatMap(gap =>
     COMPASS.map(([east, north], order) => {
       const centre = [x + east * (width / 2 + gap), y + north * (height / 2 + gap)];
-      return optionAt(centre, [width, height], mark, 4 + gap + order / 2);
+      return optionAt(centre, [width, height], mark, 6 + 1.5 * gap + order / 2);
     }),
   );
 }

@@ -12,23 +12,27 @@ const toRect = ([minX, minY, maxX, maxY]) => ({ minX, minY, maxX, maxY });
  *
  * - `anchor`: the point that it is about
  * - `listOptions()`
- * - `group` and `spacing`, if it must keep that far from the anchors of its own group
+ * - `spacing`, if it belongs to any groups: for each, how far it keeps from the group's others
  * - `isOnWay`, if it belongs on a way. Any other avoids them, and hides `maxInk` at most
  *
- * `settled` labels are already on the map. Returns the new ones: `{anchor, group, marks, boxes}`.
+ * `settled` labels are already on the map. Returns the new ones: `{anchor, groups, marks, boxes}`.
  */
 export function placeLabels(wishes, { settled, inkUnder }) {
   const taken = new RBush();
   const anchorsByGroup = new Map();
 
-  function take({ anchor, group, boxes }) {
+  function take({ anchor, groups, boxes }) {
     for (const box of boxes) taken.insert(toRect(growBox(box, CLEARANCE_DP)));
-    if (!anchorsByGroup.has(group)) anchorsByGroup.set(group, []);
-    anchorsByGroup.get(group).push(anchor);
+    for (const group of groups) {
+      if (!anchorsByGroup.has(group)) anchorsByGroup.set(group, []);
+      anchorsByGroup.get(group).push(anchor);
+    }
   }
 
-  function isCrowded({ anchor, group, spacing }) {
-    return group && anchorsByGroup.get(group)?.some(other => distance(anchor, other) < spacing);
+  function isCrowded({ anchor, spacing = {} }) {
+    return Object.keys(spacing).some(group =>
+      anchorsByGroup.get(group)?.some(other => distance(anchor, other) < spacing[group]),
+    );
   }
 
   function chooseOption({ listOptions, isOnWay, maxInk = Infinity }) {
@@ -46,7 +50,7 @@ export function placeLabels(wishes, { settled, inkUnder }) {
     if (!option) continue;
     labels.push({
       anchor: wish.anchor,
-      group: wish.group,
+      groups: Object.keys(wish.spacing ?? {}),
       marks: option.marks,
       boxes: option.boxes,
     });

@@ -1,13 +1,14 @@
 import { flatGroup } from 'd3-array';
 import { joinIntoStrokes } from '../lines/joinIntoStrokes.js';
 import { lengthOf, resample } from '../lines/measure.js';
+import { boxAround } from '../mercator.js';
 import { LETTERING, measureText } from './lettering.js';
 import { wishesAlong } from './lineWishes.js';
-import { boxAround, fromTheMiddle, optionAt, optionsAround } from './options.js';
+import { fromTheMiddle, optionAt, optionsAround } from './options.js';
 import { routeTitle, shieldText } from './routeSigns.js';
 import { SIGN_DP } from './signSizes.js';
 
-const SHIELD_SPACING_DP = { national: 260, regional: 300, local: 340 };
+const SHIELD_SPACING_DP = { national: 330, regional: 330, local: 380 };
 const NETWORKS = Object.keys(SHIELD_SPACING_DP);
 const SHIELD_STEP_DP = 30;
 const MIN_COURSE_DP = 2 * SHIELD_STEP_DP;
@@ -47,8 +48,7 @@ export function shieldWishes(edges) {
     return fromTheMiddle(spots).map(index => ({
       anchor: spots[index],
       listOptions: () => [shieldOption(spots[index], course)],
-      group: `shield ${course.text}`,
-      spacing: SHIELD_SPACING_DP[course.network],
+      spacing: { shield: 70, [`shield ${course.text}`]: SHIELD_SPACING_DP[course.network] },
       isOnWay: true,
     }));
   });
@@ -61,8 +61,7 @@ export function routeNameWishes(edges) {
       mark: { kind: 'route', text },
       smoothing: 3,
       offsets: [12, -12],
-      group: `route ${text}`,
-      spacing: 480,
+      spacing: { route: 120, [`route ${text}`]: 480 },
       maxInk: 16,
     }),
   );
@@ -75,8 +74,7 @@ export function junctionWish({ ref, point }) {
     anchor: point,
     listOptions: () => [optionAt(point, size, mark), ...optionsAround(point, size, mark, [0])],
     // A large crossing has the same number on each of its corners.
-    group: `junction ${ref}`,
-    spacing: 45,
+    spacing: { [`junction ${ref}`]: 45 },
     isOnWay: true,
   };
 }

@@ -5,13 +5,13 @@ import { SIGN_DP } from './signSizes.js';
 const SPACING_DP = {
   station: 25,
   campsite: 30,
-  repair: 110,
+  repair: 130,
   castle: 50,
   bathing: 70,
-  water: 90,
-  shop: 110,
-  food: 90,
-  lodging: 110,
+  water: 105,
+  shop: 120,
+  food: 105,
+  lodging: 130,
   viewpoint: 90,
   shelter: 90,
 };
@@ -26,8 +26,7 @@ function serviceWish({ type, point }) {
   return {
     anchor: point,
     listOptions: () => [optionAt(point, SIZE, mark), ...optionsAround(point, SIZE, mark, [-2, 3])],
-    group: type,
-    spacing: SPACING_DP[type],
+    spacing: { [type]: SPACING_DP[type] },
     maxInk: MAX_INK[type],
     isOnWay: type === 'station',
   };

@@ -17,8 +17,7 @@ function chevronWish({ isSteep, points }, spacing) {
   return {
     anchor: middleOf(points),
     listOptions: () => fromTheMiddle(points, 2).map(optionOn),
-    group: 'climb',
-    spacing,
+    spacing: { climb: spacing },
     isOnWay: true,
   };
 }
@@ -40,8 +39,7 @@ function signWish(kind, { points }) {
       optionAt(anchor, size, { kind }),
       ...optionsAround(anchor, size, { kind }, [0]),
     ],
-    group: kind,
-    spacing: 40,
+    spacing: { [kind]: 50 },
     isOnWay: true,
   };
 }
@@ -71,8 +69,7 @@ export function roadNumberWishes(edges) {
       mark: { kind: 'road', text },
       smoothing: 1,
       offsets: [9, -9],
-      group: `road ${text}`,
-      spacing: 420,
+      spacing: { [`road ${text}`]: 420 },
       maxInk: 3,
     }),
   );

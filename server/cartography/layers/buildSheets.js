@@ -2,6 +2,7 @@ import { labelSheet } from '../labels/labelSheet.js';
 import { toGeometry } from '../lines/toGeometry.js';
 import { METRES_PER_DP } from '../mercator.js';
 import { generaliseNetwork } from '../network/generaliseNetwork.js';
+import { generaliseRailways } from '../network/generaliseRailways.js';
 import { listSheets, readSheet } from './readSheet.js';
 
 const COLUMNS_BY_TABLE = {
@@ -9,6 +10,7 @@ const COLUMNS_BY_TABLE = {
     is_link boolean, is_tunnel boolean, is_rail_trail boolean`,
   map_bands: 'network text',
   map_roadside_paths: 'side text',
+  map_railways: 'is_tunnel boolean',
   map_marks: 'kind text, text text, angle int',
 };
 const TABLES = Object.keys(COLUMNS_BY_TABLE);
@@ -18,7 +20,7 @@ const REPORT_EVERY_SHEETS = 20;
 const toJson = features =>
   JSON.stringify(features.map(({ points, ...row }) => ({ ...row, geom: toGeometry(points) })));
 
-function saveSheet({ pool, schema }, { box, network, marks }) {
+function saveSheet({ pool, schema }, { box, network, railways, marks }) {
   const whole = 'ST_SetSRID(ST_GeomFromGeoJSON(geom), 3857)';
   const corners = box.map(dp => dp * METRES_PER_DP);
   const clipped = `ST_ClipByBox2D(${whole}, ST_MakeEnvelope(${corners}, 3857))`;
@@ -38,6 +40,7 @@ function saveSheet({ pool, schema }, { box, network, marks }) {
     insert('map_ways', network.lines, clipped),
     insert('map_bands', network.bands, clipped),
     insert('map_roadside_paths', network.roadsideRows, clipped),
+    insert('map_railways', railways, clipped),
     insert('map_marks', marks, whole),
   ]);
 }
@@ -56,9 +59,14 @@ export async function buildSheets({ terrain, report, ...target }) {
   for (const [index, { box, area }] of sheets.entries()) {
     if (index % REPORT_EVERY_SHEETS === 0) report(`Map: sheet ${index + 1} of ${sheets.length}`);
     const sheet = await readSheet(target, { box, area });
-    const network = generaliseNetwork(sheet.ways);
+    const network = generaliseNetwork(sheet.ways, area);
     const labels = labelSheet({ ...sheet, network }, { terrain, settled });
-    await saveSheet(target, { box, network, marks: labels.flatMap(label => label.marks) });
+    await saveSheet(target, {
+      box,
+      network,
+      railways: generaliseRailways(sheet.railways, area),
+      marks: labels.flatMap(label => label.marks),
+    });
 
     const [, , , northEdge] = area;
     settled = [...settled.filter(({ anchor: [, y] }) => y < northEdge), ...labels];

@@ -9,6 +9,7 @@ const MARGIN_DP = MAX_DEAD_END_DP;
 
 const MIN_LAKE_IMPORTANCE = 0.28;
 const MIN_DRAWN_TUNNEL_DP = 8;
+const WIDE_RIVER_DP = 6;
 
 const IS_IN_AREA = 'geom && ST_MakeEnvelope($1, $2, $3, $4, 3857)';
 const COORDINATES = `ST_AsGeoJSON(ST_Scale(geom, ${1 / METRES_PER_DP}, ${1 / METRES_PER_DP}), 2, 0)`;
@@ -41,9 +42,20 @@ const QUERIES = {
     WHERE ${IS_IN_AREA} ORDER BY name IS NULL, id`,
   junctions: schema => `
     SELECT ref, ${COORDINATES} AS geometry FROM ${schema}.junctions
-    WHERE ${IS_IN_AREA} AND length(ref) <= 3 ORDER BY node_id`,
+    WHERE ${IS_IN_AREA} AND ref ~ '^[0-9]{1,3}$' ORDER BY node_id`,
+  railways: schema => `
+    SELECT coalesce(tags->>'tunnel', 'no') <> 'no' AS "isTunnel", ${COORDINATES} AS geometry
+    FROM ${schema}.lines
+    WHERE ${IS_IN_AREA} AND tags->>'railway' IN ('rail', 'light_rail', 'narrow_gauge')
+      AND NOT tags ? 'service'
+    ORDER BY osm_id`,
   rivers: schema => `
-    SELECT tags->>'name' AS name, ${COORDINATES} AS geometry FROM ${schema}.lines
+    SELECT tags->>'name' AS name, ${COORDINATES} AS geometry, EXISTS (
+      SELECT FROM ${schema}.map_cover WHERE cover = 'water' AND ST_Covers(
+        map_cover.geom, ST_Buffer(ST_LineInterpolatePoint(lines.geom, 0.5), ${(WIDE_RIVER_DP / 2) * METRES_PER_DP}, 2)
+      )
+    ) AS "isWide"
+    FROM ${schema}.lines
     WHERE ${IS_IN_AREA} AND tags->>'waterway' = 'river' AND tags ? 'name' ORDER BY osm_id`,
 };
 

@@ -6,6 +6,9 @@ import { findRoadsidePaths } from './roadsidePaths.js';
 
 const RANKS_OF_ONE_LOOK = new Set(['street', 'hairline', 'ferry']);
 
+const canHaveRoadsidePath = (way, rank) =>
+  (rank === 'busy' || isMainRoad(way)) && way.kind !== 'motorway' && !way.isLongTunnel;
+
 function lookOf(way, rank) {
   if (RANKS_OF_ONE_LOOK.has(rank)) return { rank };
   return {
@@ -22,12 +25,12 @@ function lookOf(way, rank) {
  * Turns the ways of a sheet into what the cycle map draws of them: `lines`, the `bands` of signed
  * routes and the `roadsideRows`. The `edges` and their `ranks` come with them, for the labels.
  */
-export function generaliseNetwork(ways) {
+export function generaliseNetwork(ways, area) {
   const edges = splitAtJunctions(ways.filter(way => way.access !== 'none' || isMainRoad(way)));
-  const ranks = rankEdges(edges);
+  const ranks = rankEdges(edges, area);
   const lookOfEdge = edge => lookOf(edge.way, ranks.get(edge));
 
-  const roads = edges.filter(edge => ranks.get(edge) === 'busy' && !edge.way.isLongTunnel);
+  const roads = edges.filter(edge => canHaveRoadsidePath(edge.way, ranks.get(edge)));
   const { rows, remainders } = findRoadsidePaths(roads, edges);
 
   const drawn = edges.filter(edge => ranks.get(edge));

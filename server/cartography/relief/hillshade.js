@@ -19,7 +19,8 @@ const [PAPER, SHADOW, SUNLIGHT] = [palette.paper, palette.shadow, palette.white]
 function shadeOf(slopeEast, slopeNorth) {
   const awayFromLight = (slopeNorth - slopeEast) * Math.SQRT1_2;
   const darkness = awayFromLight + STEEPNESS_WEIGHT * Math.hypot(slopeEast, slopeNorth);
-  return darkness / (Math.abs(darkness) + HALF_SHADE_SLOPE);
+  const shade = darkness / (Math.abs(darkness) + HALF_SHADE_SLOPE);
+  return shade;
 }
 
 function colourOf(shade) {

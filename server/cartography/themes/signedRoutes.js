@@ -4,7 +4,7 @@ import { line, marker, pass, rule } from '../mapnik/styling.js';
 import { palette } from '../palette.js';
 import { placedText } from './names.js';
 
-const BAND_WIDTHS = { local: 7.5, regional: 9.5, national: 11 };
+const BAND_WIDTHS = { local: 8.5, regional: 10.5, national: 12 };
 
 export const routeBands = {
   name: 'routeBands',

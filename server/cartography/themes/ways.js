@@ -1,10 +1,10 @@
 import { dashes, dots, line, pass, rule } from '../mapnik/styling.js';
 import { palette } from '../palette.js';
 
-const WIDTH_BY_TRAFFIC = { none: 1.9, light: 1.9, moderate: 2.1, heavy: 2.5 };
-const GRAVEL_WIDTH = 1.1;
+const WIDTH_BY_TRAFFIC = { none: 2, light: 2.1, moderate: 2, heavy: 2.4 };
+const GRAVEL_WIDTH = 1;
 const LINK_WIDTH = 1.1;
-const EDGES_WIDTH = 1.1;
+const EDGES_WIDTH = 1;
 
 const DASHES_BY_SURFACE = { firm: [5, 2], rough: [1.6, 1.6], unknown: [5, 1.6, 1.4, 1.6] };
 
@@ -31,7 +31,7 @@ export const lesserWays = {
   sql: waysOf('hairline', 'street', 'ferry'),
   passes: [
     pass([
-      rule({ rank: 'hairline' }, line(palette.hairline, 0.45)),
+      rule({ rank: 'hairline' }, dashes(palette.hairline, 0.55, [2.4, 1])),
       rule({ rank: 'street' }, line(palette.streetEdge, 1.8)),
       rule({ rank: 'ferry' }, dashes(palette.waterText, 1.1, [4, 2.5])),
     ]),
@@ -62,9 +62,14 @@ export const quietWays = {
   passes: [
     pass([
       rule({ is_tunnel: true }, ...tunnel(palette.traffic.none)),
-      rule({ rank: 'quiet' }, line(palette.white, WIDTH_BY_TRAFFIC.none + 1.4)),
+      rule({ rank: 'quiet' }, line(palette.white, WIDTH_BY_TRAFFIC.light + 1.1)),
     ]),
-    pass([rule({ is_rail_trail: true }, dashes(palette.traffic.none, 6.5, [1, 4.5]))]),
+    pass([
+      rule(
+        { is_rail_trail: true },
+        dashes(palette.traffic.none, 7, [1.2, 5.8], { 'stroke-dashoffset': 5.1 }),
+      ),
+    ]),
     pass([
       rule({ is_tunnel: true }),
       ...['none', 'light'].flatMap(traffic => [
