@@ -19,6 +19,7 @@ export const palette = {
     industry: '#e9e6ed',
   },
   building: '#d0c2b8',
+  roof: '#ded2c8',
   shadow: '#6f7890',
   contour: '#c0905a',
   contourText: '#8f6a3e',
@@ -34,6 +35,11 @@ export const palette = {
   roadEdge: { moderate: '#b58a2e', heavy: '#b8575a' },
   closed: '#d9d7d4',
   closedEdge: '#a9a6a2',
+  road: {
+    minor: { colour: '#fffbe6', edge: '#c2b594' },
+    middle: { colour: '#fff0b8', edge: '#d4b662' },
+    major: { colour: '#ffdcae', edge: '#dc9f5e' },
+  },
   streetEdge: '#b5aba0',
   hairline: '#8d8c88',
 

@@ -21,7 +21,7 @@ export const cycleMapLayers = [
   buildings,
   waterways(),
   waters(),
-  borders(),
+  borders,
   lesserWays,
   closedRoads,
   routeBands,

@@ -1,7 +1,7 @@
 import { openTerrain } from '../../publishing/terrain/openTerrain.js';
 import { toGeometry } from '../lines/toGeometry.js';
 import { loadMap } from '../mapnik/loadMap.js';
-import { inlineSource, postgisSource } from '../mapnik/sources.js';
+import { inlineSource, withPostgisSources } from '../mapnik/sources.js';
 import { blockBox } from '../mercator.js';
 import { traceContours } from '../relief/contours.js';
 import { readHeightGrid } from '../relief/heightGrid.js';
@@ -26,9 +26,7 @@ async function drawRelief(terrain, box) {
 /** The cycle map of the live import. Blocks of any size and position join without a seam. */
 export async function openCycleMap({ databaseUrl, terrainDir }) {
   const terrain = openTerrain(terrainDir);
-  const map = await loadMap(
-    cycleMapLayers.map(layer => ({ ...layer, source: postgisSource(databaseUrl, layer.sql) })),
-  );
+  const map = await loadMap(withPostgisSources(cycleMapLayers, databaseUrl));
 
   return {
     /** The RGBA pixels of `size` by `size` native tiles, from the north-west one at `x`, `y`. */

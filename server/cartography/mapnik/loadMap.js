@@ -39,6 +39,7 @@ export async function loadMap(layers) {
     attributeNamePrefix: '',
     suppressBooleanAttributes: false,
   }).build([element('Map', {}, layers.flatMap(layerElements))]);
+  const reachPx = PX_PER_DP * Math.max(...layers.map(layer => layer.reachDp ?? USUAL_REACH_DP));
   const map = new mapnik.Map(1, 1);
   await promisify(map.fromString).call(map, xml, { strict: true });
 
@@ -49,7 +50,7 @@ export async function loadMap(layers) {
       map.resize((right - left) * PX_PER_DP, (top - bottom) * PX_PER_DP);
       map.extent = box.map(dp => dp * metresPerDp(z));
       const image = mapnik.Image.fromBufferSync(map.width, map.height, pixels);
-      await promisify(map.render).call(map, image, { scale: PX_PER_DP });
+      await promisify(map.render).call(map, image, { scale: PX_PER_DP, buffer_size: reachPx });
     },
   };
 }

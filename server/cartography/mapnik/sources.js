@@ -6,7 +6,7 @@ const TLS_SETTINGS = ['sslmode', 'sslrootcert', 'sslcert', 'sslkey'];
 const quote = value => `'${String(value).replace(/['\\]/g, '\\$&')}'`;
 
 /** A source of the rows of a query, in which `!bbox!` stands for the box being drawn. */
-export function postgisSource(databaseUrl, sql) {
+function postgisSource(databaseUrl, sql) {
   const { host, port, user, password, database } = new pg.Client(databaseUrl);
   const tls = [...new URLSearchParams(databaseUrl.split('?')[1])].filter(([name]) =>
     TLS_SETTINGS.includes(name),
@@ -34,4 +34,9 @@ export function inlineSource(features) {
     type: 'geojson',
     inline: JSON.stringify({ type: 'FeatureCollection', features: features.map(toGeoJson) }),
   };
+}
+
+/** The layers, each drawing from the rows of its `sql`. */
+export function withPostgisSources(layers, databaseUrl) {
+  return layers.map(layer => ({ ...layer, source: postgisSource(databaseUrl, layer.sql) }));
 }

@@ -43,6 +43,7 @@ export const text = ({ font, size, colour, halo, letterSpacing = 0 }, attributes
       size,
       fill: colour,
       'character-spacing': letterSpacing,
+      'line-spacing': -0.2 * size,
       ...(halo && { 'halo-fill': halo, 'halo-radius': 1.4 }),
       ...attributes,
     },

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { groundMetresPerDp, PX_PER_DP } from '../mercator.js';
 import { palette } from '../palette.js';
+import { channelsOf } from '../paper.js';
 import { CELL_DP, MARGIN_CELLS } from './heightGrid.js';
 
 const CELL_PX = CELL_DP * PX_PER_DP;
@@ -12,7 +13,6 @@ const HALF_SHADE_SLOPE = 0.3;
 // Without some shade from steepness alone, a slope that faces across the light would look flat.
 const STEEPNESS_WEIGHT = 0.35;
 
-const channelsOf = colour => [...Buffer.from(colour.slice(1), 'hex')];
 const [PAPER, SHADOW, SUNLIGHT] = [palette.paper, palette.shadow, palette.white].map(channelsOf);
 
 /** From -1, in full light, to 1, in full shade. The light comes from the north-west. */

@@ -1,9 +1,9 @@
 import { dashes, line, pass, rule } from '../mapnik/styling.js';
 import { palette } from '../palette.js';
 
-export const borders = (table = 'map_borders') => ({
+export const borders = {
   name: 'borders',
-  sql: `SELECT admin_level, geom FROM geo.${table} WHERE geom && !bbox! ORDER BY geom`,
+  sql: 'SELECT admin_level, geom FROM geo.map_borders WHERE geom && !bbox! ORDER BY geom',
   passes: [
     pass([rule({ admin_level: 2 }, line(palette.border, 5))], { opacity: 0.2 }),
     pass([
@@ -11,4 +11,4 @@ export const borders = (table = 'map_borders') => ({
       rule({ admin_level: 4 }, dashes(palette.border, 0.8, [5, 2, 1, 2])),
     ]),
   ],
-});
+};

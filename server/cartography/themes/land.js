@@ -1,4 +1,4 @@
-import { fill, pass, rule } from '../mapnik/styling.js';
+import { fill, line, pass, rule } from '../mapnik/styling.js';
 import { palette } from '../palette.js';
 
 const coverRules = Object.entries(palette.cover).map(([cover, colour]) =>
@@ -18,4 +18,9 @@ export const buildings = {
   name: 'buildings',
   sql: 'SELECT geom FROM geo.buildings WHERE geom && !bbox! ORDER BY osm_id',
   passes: [pass([rule({}, fill(palette.building))])],
+};
+
+export const outlinedBuildings = {
+  ...buildings,
+  passes: [pass([rule({}, fill(palette.roof), line(palette.building, 0.6))])],
 };

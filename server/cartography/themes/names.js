@@ -6,7 +6,7 @@ const CURVED_KINDS = ['river', 'route', 'road', 'contour'];
 
 /** The import has found room for this text, so Mapnik must not leave it out. */
 export const placedText = (lettering, attributes) =>
-  text(lettering, { 'allow-overlap': true, 'line-spacing': -0.2 * lettering.size, ...attributes });
+  text(lettering, { 'allow-overlap': true, ...attributes });
 
 export const nameRules = [
   ...UPRIGHT_KINDS.map(kind => rule({ kind }, placedText(LETTERING[kind]))),

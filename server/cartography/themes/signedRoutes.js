@@ -2,6 +2,7 @@ import { LETTERING } from '../labels/lettering.js';
 import { SIGN_DP } from '../labels/signSizes.js';
 import { line, marker, pass, rule } from '../mapnik/styling.js';
 import { palette } from '../palette.js';
+import { own } from '../symbols/symbolFiles.js';
 import { placedText } from './names.js';
 
 const BAND_WIDTHS = { local: 8.5, regional: 10.5, national: 12 };
@@ -39,12 +40,8 @@ export const signpostRules = [
   ...Object.keys(BAND_WIDTHS).map(shieldRule),
   rule(
     { kind: 'junction' },
-    marker({
-      width: SIGN_DP.junction - RING_WIDTH,
-      fill: palette.white,
-      stroke: LETTERING.junction.colour,
-      'stroke-width': RING_WIDTH,
-    }),
+    marker({ file: own('disc'), width: SIGN_DP.junction, fill: LETTERING.junction.colour }),
+    marker({ file: own('disc'), width: SIGN_DP.junction - 2 * RING_WIDTH, fill: palette.white }),
     placedText(LETTERING.junction),
   ),
 ];
