@@ -4,6 +4,7 @@ import { createDevice } from '@radblatt/app/src/device/createDevice.js';
 import { AppRegistry } from 'react-native';
 import sqliteWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import { createStandIns } from '../standIns/createStandIns.js';
+import { desktop, showDiskImages } from './desktop.js';
 import { createMapStandIns } from './map/createMapStandIns.js';
 import { openBrowserDisk } from './openBrowserDisk.js';
 
@@ -14,10 +15,12 @@ export async function launchPhone(rootTag, { os, isOffline }) {
     os,
     disk,
     createMapStandIns,
+    desktop,
     serverUrl: `${location.origin}/api`,
     languageTag: navigator.language,
     sqlJs: { locateFile: () => sqliteWasmUrl },
   });
+  showDiskImages(controls.files);
   if (isOffline) controls.network.setOnline(false);
   window.addEventListener('online', () => controls.network.setOnline(true));
   window.addEventListener('offline', () => controls.network.setOnline(false));
@@ -27,6 +30,7 @@ export async function launchPhone(rootTag, { os, isOffline }) {
   AppRegistry.runApplication('Radblatt', { rootTag, initialProps: { runtime } });
 
   await runtime.start();
-  window.phone = { controls, disk, runtime };
-  window.dispatchEvent(new Event('phonelaunched'));
+  const relaunch = () => disk.written().then(() => location.reload());
+  window.phone = { controls, disk, runtime, relaunch };
+  window.parent.dispatchEvent(new CustomEvent('phonelaunched', { detail: window.phone }));
 }

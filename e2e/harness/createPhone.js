@@ -86,6 +86,7 @@ export async function createPhone(page, previewUrl) {
     },
 
     button: name => page.getByRole('button', { name, exact: true }),
+    field: name => page.getByRole('textbox', { name, exact: true }),
     text: text => visible(page.getByText(text, { exact: true })),
     openTab: name => page.getByRole('tablist').last().getByRole('tab', { name }).click(),
   };

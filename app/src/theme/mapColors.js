@@ -1,5 +1,5 @@
 export const mapColors = {
   paper: '#efede6',
   labelPlate: 'rgba(255, 255, 255, 0.86)',
-  offeredRegion: '#8b8f99',
+  regionOutline: 'rgba(25, 27, 32, 0.45)',
 };

@@ -7,10 +7,10 @@ import { Marker } from './Marker.js';
 import { readCamera } from './nativeCamera.js';
 import { Circle, Polyline } from './shapes.js';
 
-export function createMapStandIns({ libraries }) {
+export function createMapStandIns({ controls }) {
   return {
     libraries: {
-      maps: { MapView, Circle, Marker, Polyline, UrlTile: createUrlTile(libraries.fs) },
+      maps: { MapView, Circle, Marker, Polyline, UrlTile: createUrlTile(controls.files) },
     },
     controls: {
       map: {

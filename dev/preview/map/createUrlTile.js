@@ -12,10 +12,10 @@ async function fetchTile(url) {
 }
 
 /** As on Android, a layer's props count as they were when it mounted. */
-export function createUrlTile(fs) {
-  async function readTile(path) {
-    if (!(await fs.exists(path))) return null;
-    return fetchTile(`data:image/png;base64,${await fs.readFile(path, 'base64')}`);
+export function createUrlTile(files) {
+  function readTile(path) {
+    const bytes = files.read(path);
+    return bytes && new Blob([bytes]);
   }
 
   function createLayer(map, props) {

@@ -7,6 +7,7 @@ import { useMapView } from './mapContext.js';
 import { MapLabel } from './MapLabel.js';
 import { scaleBarLength } from './scaleBarLength.js';
 
+export const MAP_FOOT_DP = 42;
 const MAX_SCALE_BAR_DP = 88;
 
 /** The scale bar and the attribution. They keep right, as the platform's logo is on the left. */

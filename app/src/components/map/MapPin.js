@@ -4,7 +4,7 @@ import { LEVELS } from './levels.js';
 import { useMaps, useMapTaps } from './mapContext.js';
 
 const DEFAULT_SIZE = { width: 32, height: 32 };
-const ANCHOR_HEIGHT_SHARES = { centre: 0.5, bottom: 1 };
+const ANCHOR_HEIGHT_SHARES = { top: 0, centre: 0.5, bottom: 1 };
 
 /**
  * A view that stands at a position. Android draws it into a bitmap once, so `redrawKey` must change

@@ -1,3 +1,4 @@
+import { TILE_PATH_TEMPLATE } from '@radblatt/shared/api/tiles.js';
 import {
   CYCLE_MAP_MIN_ZOOM,
   CYCLE_MAP_NATIVE_ZOOM,
@@ -5,7 +6,7 @@ import {
   OPEN_MAP_MIN_ZOOM,
   TILE_SIZE_PX,
 } from '@radblatt/shared/limits.js';
-import { useOpenMapTemplate } from '../../data/map/useOpenMapTemplate.js';
+import { useServices } from '../../data/ServicesContext.js';
 import { UNUSED_TILE_TEMPLATE } from '../../device/maps.js';
 import { LEVELS } from './levels.js';
 import { MapStackContext, useMaps } from './mapContext.js';
@@ -20,15 +21,15 @@ const ON_TOP_OPACITY = 0.85;
 export function TileLayers({ children }) {
   const { UrlTile, baseCoverProps, stacksByMountTime } = useMaps();
   const { regions, openMap } = useLayers();
-  const openMapTemplate = useOpenMapTemplate();
+  const { api } = useServices();
 
   const keyAbove = (...layers) => (stacksByMountTime ? layers.join() : '');
   const aboveOpenMap = keyAbove(openMap === 'beneath');
-  const aboveCycleMap = keyAbove(openMap, ...regions.map(region => region.tileFolder));
+  const aboveCycleMap = keyAbove(openMap, ...regions.map(region => region.folder));
 
   // Android crashes below `minimumZ` if an online layer also has a native zoom or a cache.
   const openMapProps = {
-    urlTemplate: openMapTemplate,
+    urlTemplate: api.urlOf(TILE_PATH_TEMPLATE),
     tileSize: TILE_SIZE_PX,
     minimumZ: OPEN_MAP_MIN_ZOOM,
     maximumZ: OPEN_MAP_MAX_ZOOM,
@@ -38,11 +39,11 @@ export function TileLayers({ children }) {
     <>
       {baseCoverProps && <UrlTile {...baseCoverProps} />}
       {openMap === 'beneath' && <UrlTile {...openMapProps} zIndex={LEVELS.openMapBeneath} />}
-      {regions.map(({ tileFolder }) => (
+      {regions.map(({ folder }) => (
         <UrlTile
-          key={aboveOpenMap + tileFolder}
+          key={aboveOpenMap + folder}
           offlineMode
-          tileCachePath={tileFolder}
+          tileCachePath={folder}
           urlTemplate={UNUSED_TILE_TEMPLATE}
           tileSize={TILE_SIZE_PX}
           minimumZ={CYCLE_MAP_MIN_ZOOM}

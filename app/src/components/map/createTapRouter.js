@@ -1,19 +1,9 @@
-import { distanceM, nearestOnStep } from '@radblatt/shared/geo/distance.js';
+import { distanceM } from '@radblatt/shared/geo/distance.js';
+import { distanceToLinesM } from '@radblatt/shared/track/distanceToLines.js';
 
 const LINE_REACH_DP = 16;
 const PIN_ECHO_REACH_DP = 48;
 const PIN_ECHO_MS = 600;
-
-function distanceToLineM(position, segments) {
-  let nearestM = Infinity;
-  for (const segment of segments) {
-    for (let index = 1; index < segment.length; index++) {
-      const { offM } = nearestOnStep(position, segment[index - 1], segment[index]);
-      nearestM = Math.min(nearestM, offM);
-    }
-  }
-  return nearestM;
-}
 
 /**
  * Gives each tap to exactly one receiver. The native maps report a tap on a line to the map as
@@ -34,7 +24,7 @@ export function createTapRouter() {
 
   function nearestLine(position, metresPerDp) {
     const linesInReach = [...lines]
-      .map(line => ({ line, offM: distanceToLineM(position, line.segments) }))
+      .map(line => ({ line, offM: distanceToLinesM(position, line.segments) }))
       .filter(({ offM }) => offM <= LINE_REACH_DP * metresPerDp);
     return linesInReach.sort((one, other) => one.offM - other.offM)[0]?.line;
   }

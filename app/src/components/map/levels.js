@@ -7,4 +7,5 @@ export const LEVELS = {
   background: 20,
   line: 30,
   foreground: 40,
+  handle: 50,
 };

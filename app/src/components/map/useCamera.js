@@ -4,6 +4,7 @@ import { toCoordinate } from './coordinates.js';
 import { regionShowing, viewOf } from './viewport.js';
 
 const MOVE_MS = 400;
+const MIN_FOLLOW_ZOOM = 11.5;
 // A map that follows the rider never comes to rest, so its view is also read while it moves.
 const READ_WHILE_MOVING_MS = 500;
 
@@ -18,11 +19,13 @@ export function useCamera({ initialView, padding, onPan, onViewChange }) {
   const nativeMap = useRef(null);
   const size = useRef(windowSize);
   const currentPadding = useRef(padding);
+  const currentZoom = useRef(view.zoom);
   const framedTarget = useRef(initialView);
   const lastReadAt = useRef(0);
 
   useLayoutEffect(() => {
     currentPadding.current = padding;
+    currentZoom.current = view.zoom;
   });
 
   const camera = useMemo(
@@ -34,6 +37,8 @@ export function useCamera({ initialView, padding, onPan, onViewChange }) {
       },
 
       follow({ position, heading }, { durationMs = MOVE_MS } = {}) {
+        const isTooFarOut = position && currentZoom.current < MIN_FOLLOW_ZOOM;
+        if (isTooFarOut) camera.show({ position }, { durationMs: 0 });
         framedTarget.current = null;
         const change = {
           ...(position && { center: toCoordinate(position) }),

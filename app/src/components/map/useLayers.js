@@ -1,4 +1,4 @@
-import { useUsableRegions } from '../../data/map/useMapRegions.js';
+import { useMapRegions } from '../../data/map/useMapRegions.js';
 import { useSettings } from '../../data/settings/useSettings.js';
 import { useIsOnline } from '../../data/system/useIsOnline.js';
 import { chooseLayers } from './chooseLayers.js';
@@ -9,7 +9,7 @@ export function useLayers() {
   return chooseLayers({
     layer,
     view: useMapView(),
-    usableRegions: useUsableRegions(),
+    usableRegions: useMapRegions().usable,
     isOnline: useIsOnline(),
   });
 }

@@ -1,4 +1,12 @@
-// STARTER
-export const plannerReducers = {};
+import { addOwnPosition } from './addOwnPosition.js';
+import { keepDraftStored } from './keepDraftStored.js';
+import { plannerSlice } from './plannerSlice.js';
 
-export const startPlanner = () => async () => {};
+export const plannerReducers = { planner: plannerSlice.reducer };
+
+export const startPlanner =
+  () =>
+  (dispatch, getState, { listen }) => {
+    dispatch(keepDraftStored());
+    listen(addOwnPosition);
+  };

@@ -1,3 +1,0 @@
-import { useServices } from '../ServicesContext.js';
-
-export const useOpenMapTemplate = () => useServices().api.urlOf('/tiles/{z}/{x}/{y}.png');

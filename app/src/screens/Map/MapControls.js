@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { usePanelOverlap } from '../../components/MapWithPanel.js';
+import { MAP_FOOT_DP } from '../../components/map/MapFoot.js';
+import { useScreenInsets } from '../../components/useScreenInsets.js';
+import { sizes, spacing } from '../../theme/index.js';
+
+const MAX_BAR_WIDTH = 420;
+
+/** What the controls cover of the map, as its `padding`. */
+export function useControlsPadding() {
+  const insets = useScreenInsets();
+  return { top: insets.top + spacing.md + sizes.target };
+}
+
+/** Lays out what floats over a map: a bar with notices under it, buttons down the right, actions. */
+export function MapControls({ bar, notices, buttons, actions }) {
+  const insets = useScreenInsets();
+  const bottom = usePanelOverlap() + MAP_FOOT_DP;
+
+  return (
+    <View style={[styles.frame, { ...insets, bottom }]}>
+      <View style={styles.columns}>
+        <View style={styles.wideColumn}>
+          {bar && <View style={styles.row}>{bar}</View>}
+          {notices}
+        </View>
+        <View style={styles.column}>{buttons}</View>
+      </View>
+      <View style={[styles.row, styles.actions]}>{actions}</View>
+    </View>
+  );
+}
+
+const loose = { gap: spacing.sm, pointerEvents: 'box-none' };
+
+const styles = StyleSheet.create({
+  frame: { ...loose, position: 'absolute', padding: spacing.md, paddingBottom: spacing.sm },
+  columns: { ...loose, flex: 1, zIndex: 1, flexDirection: 'row', justifyContent: 'space-between' },
+  wideColumn: { ...loose, flex: 1, maxWidth: MAX_BAR_WIDTH },
+  column: loose,
+  row: { ...loose, flexDirection: 'row', alignItems: 'center' },
+  actions: { justifyContent: 'flex-end' },
+});
