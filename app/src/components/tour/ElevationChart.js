@@ -6,11 +6,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useFormat } from '../../i18n/useFormat.js';
 import { spacing } from '../../theme/index.js';
 import { AppText } from '../AppText.js';
+import { ChartLabel, LABEL_HEIGHT } from './ChartLabel.js';
 import { ChartPlot } from './ChartPlot.js';
 import { gradientRuns, heightAxis } from './chartShapes.js';
+import { GradientKey } from './GradientKey.js';
 
-const SAMPLE_COUNT = 121;
-const LABEL_HEIGHT = 18;
+const SAMPLE_COUNT = 161;
 const SCREEN_READER_STEPS = { increment: 0.05, decrement: -0.05 };
 
 function chartOf(track) {
@@ -19,16 +20,6 @@ function chartOf(track) {
   const runs = lengthM > 0 ? gradientRuns(samples) : [];
   return runs.length > 0 ? { samples, runs, lengthM, axis: heightAxis(samples) } : null;
 }
-
-const Label = props => (
-  <AppText
-    tone="muted"
-    allowFontScaling={false}
-    numberOfLines={1}
-    style={styles.label}
-    {...props}
-  />
-);
 
 /** A profile coloured by gradient. `onMark` gets the `{alongM, point}` under a tap or a drag. */
 export function ElevationChart({ track, height = 132, markedM = null, onMark }) {
@@ -72,8 +63,8 @@ export function ElevationChart({ track, height = 132, markedM = null, onMark }) 
       style={[styles.chart, { height }]}
     >
       <View style={styles.heights}>
-        <Label>{high}</Label>
-        <Label>{low}</Label>
+        <ChartLabel>{high}</ChartLabel>
+        <ChartLabel>{low}</ChartLabel>
       </View>
       <View style={styles.fill}>
         <GestureDetector gesture={touch} touchAction="pan-y">
@@ -87,9 +78,13 @@ export function ElevationChart({ track, height = 132, markedM = null, onMark }) 
           </View>
         </GestureDetector>
         <View style={styles.distances}>
-          <Label>{format.number(0)}</Label>
-          <Label tone="text">{reading}</Label>
-          <Label>{format.distance(chart.lengthM)}</Label>
+          <ChartLabel>{format.number(0)}</ChartLabel>
+          {reading ? (
+            <ChartLabel tone="text">{reading}</ChartLabel>
+          ) : (
+            <GradientKey runs={chart.runs} />
+          )}
+          <ChartLabel>{format.distance(chart.lengthM)}</ChartLabel>
         </View>
       </View>
     </View>
@@ -101,5 +96,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
   heights: { alignItems: 'flex-end', justifyContent: 'space-between', paddingBottom: LABEL_HEIGHT },
   distances: { flexDirection: 'row', justifyContent: 'space-between' },
-  label: { fontSize: 13, lineHeight: LABEL_HEIGHT, fontVariant: ['tabular-nums'] },
 });

@@ -3,22 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat.js';
 import { gradientColors } from '../../theme/gradientColors.js';
 import { radii, spacing } from '../../theme/index.js';
-import { AppText } from '../AppText.js';
+import { ChartLabel } from './ChartLabel.js';
 import { BAND_GRADIENTS } from './chartShapes.js';
 
-/** What the elevation chart's colours mean. */
-export function GradientKey() {
+/** What the colours of a chart's climbs mean. */
+export function GradientKey({ runs }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const bands = Object.keys(BAND_GRADIENTS).filter(band => runs.some(run => run.band === band));
 
   return (
     <View style={styles.key}>
-      {Object.entries(BAND_GRADIENTS).map(([band, gradient]) => (
+      {bands.map(band => (
         <View key={band} style={styles.entry}>
           <View style={[styles.swatch, { backgroundColor: gradientColors[band] }]} />
-          <AppText variant="caption" tone="muted">
-            {t(`tours.chart.key.${band}`, { gradient: format.percent(gradient) })}
-          </AppText>
+          <ChartLabel>
+            {t(`tours.chart.key.${band}`, { gradient: format.percent(BAND_GRADIENTS[band]) })}
+          </ChartLabel>
         </View>
       ))}
     </View>
@@ -26,7 +27,7 @@ export function GradientKey() {
 }
 
 const styles = StyleSheet.create({
-  key: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  swatch: { width: spacing.md, height: spacing.md, borderRadius: radii.pill },
+  key: { flexDirection: 'row', gap: spacing.sm },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  swatch: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
 });

@@ -7,7 +7,6 @@ import { CycleMap } from '../map/CycleMap.js';
 import { MapWithPanel } from '../MapWithPanel.js';
 import { useScreenInsets } from '../useScreenInsets.js';
 import { ElevationChart } from './ElevationChart.js';
-import { GradientKey } from './GradientKey.js';
 import { ProfileMark } from './ProfileMark.js';
 import { TourDescription } from './TourDescription.js';
 import { TourFigures } from './TourFigures.js';
@@ -31,7 +30,9 @@ export function RideCard({
   children,
 }) {
   const insets = useScreenInsets();
-  const [mark, setMark] = useState(null);
+  const [lastMark, setLastMark] = useState(null);
+  // A mark means nothing on another line, such as the same tour turned round.
+  const mark = lastMark?.track === track ? lastMark : null;
 
   const map = (
     <CycleMap initialView={{ bbox: summary.bbox }} padding={{ top: insets.top + sizes.target }}>
@@ -61,8 +62,12 @@ export function RideCard({
         {titleAction}
       </View>
       <TourFigures figures={summary} />
-      <ElevationChart track={track} height={CHART_DP} markedM={mark?.alongM} onMark={setMark} />
-      {summary.ascentM > 0 && <GradientKey />}
+      <ElevationChart
+        track={track}
+        height={CHART_DP}
+        markedM={mark?.alongM}
+        onMark={sample => setLastMark({ ...sample, track })}
+      />
       <TourDescription text={description} />
       {children}
     </>

@@ -1,6 +1,3 @@
-import { createCourse } from '@radblatt/shared/touring/createCourse.js';
-import { segmentsOf, trackFromSegments } from '@radblatt/shared/track/segments.js';
-import { simplifyLines } from '@radblatt/shared/track/simplify.js';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Flag from 'lucide-react-native/icons/flag';
 import Play from 'lucide-react-native/icons/play';
@@ -12,18 +9,15 @@ import { useMapView } from '../map/mapContext.js';
 import { MapLine } from '../map/MapLine.js';
 import { MapPin } from '../map/MapPin.js';
 import { directionArrows } from './directionArrows.js';
+import { drawnCourseOf } from './drawnCourse.js';
 
-const DETAIL = { toleranceM: 4, maxPoints: 4000 };
 const TURN_STEP_DEG = 10;
 
 /** A tour on the map, with its start, its end and its direction. */
-export function TourLine({ track, onPress }) {
+export function TourLine({ track, hasArrows = true }) {
   const { t } = useTranslation();
   const view = useMapView();
-  const course = useMemo(
-    () => createCourse(trackFromSegments(simplifyLines(segmentsOf(track), DETAIL))),
-    [track],
-  );
+  const course = useMemo(() => drawnCourseOf(track), [track]);
 
   const renderArrow = ({ alongM, position, bearing }) => {
     const turnDeg = Math.round((bearing - view.heading) / TURN_STEP_DEG) * TURN_STEP_DEG;
@@ -43,8 +37,8 @@ export function TourLine({ track, onPress }) {
 
   return (
     <>
-      <MapLine testID="tour-line" {...course.track} colour={colors.accent} onPress={onPress} />
-      {directionArrows(course, view).map(renderArrow)}
+      <MapLine testID="tour-line" {...course.track} colour={colors.accent} />
+      {hasArrows && directionArrows(course, view).map(renderArrow)}
       <MapPin position={track.geometry.at(-1)} label={t('tours.line.end')}>
         <View style={[styles.disc, styles.end, { backgroundColor: colors.ink }]}>
           <Flag color={colors.white} fill={colors.white} size={13} />

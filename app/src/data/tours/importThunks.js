@@ -1,6 +1,9 @@
+import { bboxOf } from '@radblatt/shared/geo/bbox.js';
 import { GpxRefusal } from '@radblatt/shared/gpx/GpxRefusal.js';
 import { readGpx } from '@radblatt/shared/gpx/readGpx.js';
 import { MAX_GPX_BYTES, MAX_TOUR_NAME_CHARS } from '@radblatt/shared/limits.js';
+import { durationOf } from '@radblatt/shared/track/duration.js';
+import { measureTrack } from '@radblatt/shared/track/measureTrack.js';
 import { v4 as uuid } from 'uuid';
 import { clipText } from '../clipText.js';
 import { listHighlights, saveHighlightStatement } from '../highlights/highlightRepository.js';
@@ -40,6 +43,7 @@ export const openGpxFile =
     const name = gpx.name || nameOfFile(file) || i18n.t('tours.kinds.imported');
     return {
       ...gpx,
+      measures: { ...measureTrack(gpx.track), bbox: bboxOf(gpx.track.geometry) },
       name: clipText(name, MAX_TOUR_NAME_CHARS),
       description: clipText(gpx.description, MAX_DESCRIPTION_CHARS),
     };
@@ -58,7 +62,11 @@ export const saveImportedTour =
     });
 
     await database.batch([
-      ...(await saveOwnTourStatements({ ...tour, origin: 'imported' })),
+      ...(await saveOwnTourStatements({
+        ...tour,
+        origin: 'imported',
+        durationS: durationOf(track),
+      })),
       ...highlights.map(fields =>
         saveHighlightStatement({ ...newRecord(), ...fields, photoPath: null }),
       ),

@@ -1,8 +1,6 @@
-import { bboxOf } from '@radblatt/shared/geo/bbox.js';
-import { measureTrack } from '@radblatt/shared/track/measureTrack.js';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { Notice } from '../../components/Notice.js';
@@ -23,11 +21,7 @@ export function ImportPreview({ gpx }) {
   const [takesWaypoints, setTakesWaypoints] = useState(false);
   const [saving, setSaving] = useState('idle');
 
-  const { track, description, waypoints } = gpx;
-  const measures = useMemo(
-    () => ({ ...measureTrack(track), bbox: bboxOf(track.geometry) }),
-    [track],
-  );
+  const { track, measures, description, waypoints } = gpx;
 
   function handleRename(newName) {
     setName(newName);

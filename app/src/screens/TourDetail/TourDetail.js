@@ -15,12 +15,14 @@ import { TourCompanion } from './companion/TourCompanion.js';
 import { DeleteTourButton } from './DeleteTourButton.js';
 import { PlannerRows } from './PlannerRows.js';
 import { RenameTourButton } from './RenameTourButton.js';
+import { useAsRidden } from './useAsRidden.js';
 
 export function TourDetail({ tour, track }) {
   const { t } = useTranslation();
   const { kind, facts, description } = useTourLabels(tour);
   const showTour = useShowTour();
   const exportGpx = useExportGpx();
+  const asRidden = useAsRidden(tour, track);
   const isOwn = tour.type === 'own';
 
   const showButton = (
@@ -50,8 +52,8 @@ export function TourDetail({ tour, track }) {
 
   return (
     <RideCard
-      summary={tour}
-      track={track}
+      summary={asRidden.tour}
+      track={asRidden.track}
       caption={facts ? `${kind} · ${facts}` : kind}
       description={description}
       mapAction={showButton}

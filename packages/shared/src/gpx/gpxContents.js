@@ -3,7 +3,7 @@ import { elementsNamed, textOf } from './xmlElements.js';
 
 /** All of a file's tracks, or all of its routes, as the segments of one line. */
 function createLine() {
-  return { geometry: [], segmentStarts: [], times: [], titles: [], isAfterGap: true };
+  return { geometry: [], segmentStarts: [], times: [], titles: [], tagCount: 0, isAfterGap: true };
 }
 
 function addPoint(line, element) {
@@ -20,7 +20,10 @@ function addTrack(line, track) {
   if (!track.attributes.continued) line.titles.push(readTexts(track));
   for (const segment of elementsNamed('trkseg', track.children)) {
     if (!segment.attributes.continued) line.isAfterGap = true;
-    for (const point of elementsNamed('trkpt', segment.children)) addPoint(line, point);
+    for (const point of elementsNamed('trkpt', segment.children)) {
+      line.tagCount += 1;
+      addPoint(line, point);
+    }
   }
 }
 
@@ -37,6 +40,7 @@ function addRoute(line, route) {
     line.isAfterGap = true;
   }
   for (const routePoint of elementsNamed('rtept', route.children)) {
+    line.tagCount += 1;
     for (const point of [routePoint, ...shapePointsOf(routePoint)]) addPoint(line, point);
   }
 }

@@ -12,6 +12,25 @@ function decode(bytes) {
   return legacyHookDecode(bytes, getEncoding(bytes, { defaultEncoding: 'utf-8' }).toLowerCase());
 }
 
+async function readContents(bytes, onProgress) {
+  const letOthersRun = createPacer();
+  const text = decode(bytes);
+  await letOthersRun();
+
+  const { slices, pointTagCount } = sliceGpx(text);
+  const contents = createGpxContents();
+  for (const [index, slice] of slices.entries()) {
+    await letOthersRun();
+    for (const root of elementsNamed('gpx', parseXml(slice))) addToContents(contents, root);
+    onProgress?.((index + 1) / slices.length);
+  }
+
+  // The parser forgives a tag that is never closed, and the points after it end up inside it.
+  const isComplete = contents.tracks.tagCount + contents.routes.tagCount === pointTagCount;
+  if (!isComplete) throw new GpxRefusal('damaged');
+  return contents;
+}
+
 function hasLength(line) {
   return segmentsOf(line).some(segment =>
     segment.some(point => point[0] !== segment[0][0] || point[1] !== segment[0][1]),
@@ -45,17 +64,7 @@ function titleOf(line, fileTitle) {
  */
 export async function readGpx(bytes, { onProgress } = {}) {
   if (bytes.length > MAX_GPX_BYTES) throw new GpxRefusal('tooManyBytes');
-  const letOthersRun = createPacer();
-  const text = decode(bytes);
-  await letOthersRun();
-
-  const slices = sliceGpx(text);
-  const contents = createGpxContents();
-  for (const [index, slice] of slices.entries()) {
-    await letOthersRun();
-    for (const root of elementsNamed('gpx', parseXml(slice))) addToContents(contents, root);
-    onProgress?.((index + 1) / slices.length);
-  }
+  const contents = await readContents(bytes, onProgress);
 
   const line = [contents.tracks, contents.routes].find(hasLength);
   if (!line) throw new GpxRefusal('noTrack');

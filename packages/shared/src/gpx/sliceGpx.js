@@ -55,10 +55,11 @@ export function sliceGpx(text) {
   if (linePointCount === 0) throw new GpxRefusal('noTrack');
   if (Math.max(linePointCount, counts.wpt) > MAX_GPX_POINTS) throw new GpxRefusal('tooManyPoints');
 
-  return cuts.map((cut, index) => {
+  const slices = cuts.map((cut, index) => {
     const next = cuts[index + 1] ?? { index: text.length, open: [] };
     const reopening = cut.open.map(name => `<${name} continued="true">`);
     const closing = next.open.map(name => `</${name}>`).reverse();
     return reopening.join('') + text.slice(cut.index, next.index) + closing.join('');
   });
+  return { slices, pointTagCount: counts.trkpt + counts.rtept };
 }

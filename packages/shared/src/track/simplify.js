@@ -5,6 +5,8 @@ import { METRES_PER_DEGREE, metresPerDegreeLon } from '../geo/distance.js';
 // zigzags. In runs of this length it does neither.
 const POINTS_PER_RUN = 500;
 
+const MAX_LINES = 500;
+
 /** The fewest of a line's own points that keep it within `toleranceM` of its course. */
 export function simplifyLine(points, toleranceM) {
   if (points.length <= 2) return points;
@@ -20,12 +22,21 @@ export function simplifyLine(points, toleranceM) {
   return kept;
 }
 
+/** Each line becomes a native view, so of a track in thousands of pieces only the largest are drawn. */
+function withoutFragments(lines) {
+  if (lines.length <= MAX_LINES) return lines;
+  const largest = new Set(
+    [...lines].sort((one, other) => other.length - one.length).slice(0, MAX_LINES),
+  );
+  return lines.filter(line => largest.has(line));
+}
+
 /**
  * Simplifies lines for drawing: to `toleranceM`, and then more coarsely for as long as they hold
  * more than `maxPoints` between them and that still helps.
  */
 export function simplifyLines(lines, { toleranceM, maxPoints }) {
-  const simplified = lines.map(line => simplifyLine(line, toleranceM));
+  const simplified = withoutFragments(lines).map(line => simplifyLine(line, toleranceM));
   const innerPointCount = simplified.reduce((sum, line) => sum + Math.max(0, line.length - 2), 0);
   if (innerPointCount <= maxPoints) return simplified;
   return simplifyLines(simplified, { toleranceM: toleranceM * 2, maxPoints });
