@@ -11,6 +11,7 @@ import { createHealthRouter } from './routes/health.js';
 import { createPackagesRouter } from './routes/packages.js';
 import { createRouteRouter } from './routes/route.js';
 import { createSearchRouter } from './routes/search.js';
+import { createTilesRouter } from './routes/tiles.js';
 
 // The only body that the API takes is two positions.
 const MAX_BODY = '4kb';
@@ -30,6 +31,7 @@ export function createApp({ config, logger, services }) {
     createPackagesRouter(services),
     createSearchRouter(services),
     createRouteRouter(services),
+    createTilesRouter(services),
   );
   app.use(refuseUnknownPath, answerErrors);
   return app;

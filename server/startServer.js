@@ -14,11 +14,12 @@ export async function startServer({ config, logger, receiptReaders }) {
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     onLostConnection: err => logger.warn({ err }, 'Lost a database connection'),
   });
-  const services = createServices({ config, pool, receiptReaders });
+  const services = createServices({ config, logger, pool, receiptReaders });
   const stopRefreshing = await keepRefreshed(services.routeService, logger);
 
   async function release() {
     await stopRefreshing();
+    await services.openMapService.close();
     await pool.end();
   }
 

@@ -20,6 +20,8 @@ export function startTileWorkers({ count, databaseUrl, terrainDir }) {
     runtime: 'child_process',
     minThreads: count,
     maxThreads: count,
+    // Left to itself, glibc keeps the memory of every freed picture, and the workers keep growing.
+    env: { ...process.env, MALLOC_ARENA_MAX: '2', MALLOC_MMAP_THRESHOLD_: '500000' },
   });
 
   return {
