@@ -1,4 +1,5 @@
 import { SUBSCRIPTION_PRODUCT_IDS } from '@radblatt/shared/products.js';
+import { waitFor } from '@testing-library/react-native';
 import { launchShop } from '../../../test/launchShop.js';
 import { buyProduct, restorePurchases } from '../billing/billingThunks.js';
 import { selectInstall } from '../regions/installsSlice.js';
@@ -25,6 +26,14 @@ test('an install reads no file into JavaScript', async () => {
   const shop = await launchShop();
   await shop.download('kempten');
   expect([shop.usableIds(), shop.controls.files.reads]).toEqual([['kempten'], []]);
+});
+
+test('the screen stays on for as long as a download runs', async () => {
+  const shop = await launchShop();
+  const [release] = await Promise.all([shop.holdAtPart(2), shop.queue('kempten')]);
+  expect(shop.controls.screen.isKeptAwake()).toBe(true);
+  release();
+  await waitFor(() => expect(shop.controls.screen.isKeptAwake()).toBe(false));
 });
 
 test('maps are left out of device backups', async () => {

@@ -24,7 +24,7 @@ function selectNextDownload(state) {
  */
 export const startQueue =
   () =>
-  (dispatch, getState, { listen, onStop }) => {
+  (dispatch, getState, { device, listen, onStop }) => {
     let running = null;
     let isStopped = false;
     let pauseMs = FIRST_PAUSE_MS;
@@ -35,7 +35,10 @@ export const startQueue =
       if (running || !download) return;
 
       running = { regionId: download.region.id, controller: new AbortController() };
+      // A screen that locks itself would suspend the app, and the download with it.
+      const releaseScreen = device.keepAwake.hold();
       await dispatch(runDownload(download, running.controller.signal));
+      releaseScreen();
       running = null;
 
       if (isStopped) return;
@@ -44,6 +47,7 @@ export const startQueue =
     }
 
     function pause() {
+      clearTimeout(pauseTimer);
       if (!selectIsOnline(getState())) return;
       pauseTimer = setTimeout(resume, pauseMs);
       pauseMs = Math.min(pauseMs * 2, LONGEST_PAUSE_MS);

@@ -9,6 +9,5 @@ export const mapFolder = (files, folderName) => `${mapsDir(files)}/${folderName}
 export const newFolderName = regionId => `${regionId}-${nanoid(8)}`;
 
 export function toInstall(files, { region, folderName, downloadedAt }) {
-  const folder = mapFolder(files, folderName);
-  return { ...region, folderName, downloadedAt, folder, tileFolder: folder };
+  return { ...region, folderName, downloadedAt, folder: mapFolder(files, folderName) };
 }
