@@ -1,7 +1,7 @@
 /** Opens the store with its list narrowed to one region, as rows out of view are not rendered. */
 export async function findInStore(phone, name) {
   await phone.openTab('Store');
-  await phone.button('Restore purchases').page().getByLabel('Find a region').fill(name);
+  await phone.field('Find a region').fill(name);
 }
 
 /** Gets and downloads a free region, and stays in the store. */

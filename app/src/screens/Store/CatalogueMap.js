@@ -1,9 +1,9 @@
 import { bboxCentre, bboxContains } from '@radblatt/shared/geo/bbox.js';
 import { distanceM } from '@radblatt/shared/geo/distance.js';
-import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { CycleMap } from '../../components/map/CycleMap.js';
-import { MapLine } from '../../components/map/MapLine.js';
+import { PlaceLabels } from '../../components/map/PlaceLabels.js';
+import { RegionOutline } from '../../components/map/RegionOutline.js';
 import { selectUsableRegionIds } from '../../data/regions/regionSelectors.js';
 import { colors } from '../../theme/index.js';
 import { extentOf } from './sheetIndex.js';
@@ -15,25 +15,10 @@ function regionAt(regions, position) {
   return hits.sort((one, other) => offM(one) - offM(other))[0];
 }
 
-function Boundary({ bbox: [west, south, east, north], isUsable }) {
-  const geometry = useMemo(
-    () => [
-      [west, south],
-      [east, south],
-      [east, north],
-      [west, north],
-      [west, south],
-    ],
-    [west, south, east, north],
-  );
-  return (
-    <MapLine
-      geometry={geometry}
-      colour={isUsable ? colors.accent : colors.muted}
-      width={isUsable ? 3 : 1}
-      hasCasing={false}
-    />
-  );
+// Where names crowd each other, those of the free regions win.
+function toPlace({ name, bbox, freeOffer }) {
+  const [lon, lat] = bboxCentre(bbox);
+  return { name, lon, lat, importance: Number(freeOffer) };
 }
 
 /** Every region's boundary, for the map beside the list on a tablet. A tap opens that region. */
@@ -48,8 +33,14 @@ export function CatalogueMap({ regions, onOpen }) {
   return (
     <CycleMap initialView={{ bbox: extentOf(regions) }} onPress={handlePress}>
       {regions.map(({ id, bbox }) => (
-        <Boundary key={id} bbox={bbox} isUsable={usableIds.includes(id)} />
+        <RegionOutline
+          key={id}
+          bbox={bbox}
+          colour={colors.accent}
+          width={usableIds.includes(id) ? 4 : 1}
+        />
       ))}
+      <PlaceLabels places={regions.map(toPlace)} />
     </CycleMap>
   );
 }

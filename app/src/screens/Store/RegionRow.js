@@ -10,7 +10,7 @@ import { sizes, spacing } from '../../theme/index.js';
 import { RegionActionButton } from './RegionActionButton.js';
 import { RegionBadges } from './RegionBadges.js';
 import { RegionNotice } from './RegionNotice.js';
-import { RegionOutline } from './RegionOutline.js';
+import { RegionLocator } from './RegionLocator.js';
 import { RegionProgress } from './RegionProgress.js';
 
 /** Each row follows its own status, so one region's progress leaves the others alone. */
@@ -27,7 +27,7 @@ export const RegionRow = memo(function RegionRow({ region, onOpen }) {
           onPress={() => onOpen(region.id)}
           style={styles.summary}
         >
-          <RegionOutline region={region} size={sizes.target} />
+          <RegionLocator region={region} size={sizes.target} />
           <View style={styles.texts}>
             <AppText variant="strong">{region.name}</AppText>
             <AppText variant="caption" tone="muted">

@@ -13,7 +13,7 @@ import { RegionActionButton } from './RegionActionButton.js';
 import { RegionBadges } from './RegionBadges.js';
 import { RegionFacts } from './RegionFacts.js';
 import { RegionNotice } from './RegionNotice.js';
-import { RegionOutline } from './RegionOutline.js';
+import { RegionLocator } from './RegionLocator.js';
 import { RegionProgress } from './RegionProgress.js';
 import { useCountryName } from './useCountryName.js';
 import { useRegionActions } from './useRegionActions.js';
@@ -60,7 +60,7 @@ export function RegionSheet({ region, onClose }) {
     >
       <RegionBadges region={region} status={status} />
       <View style={styles.overview}>
-        <RegionOutline region={region} size={OUTLINE_SIZE} />
+        <RegionLocator region={region} size={OUTLINE_SIZE} />
         <RegionFacts region={region} />
       </View>
       <RegionProgress region={region} status={status} />

@@ -9,7 +9,7 @@ import { INDEX_SIZE, sheetIndex } from './sheetIndex.js';
 const selectSheetIndex = createSelector([selectCatalogueRegions], sheetIndex);
 
 /** Where a region lies among all the others. */
-export function RegionOutline({ region, size }) {
+export function RegionLocator({ region, size }) {
   const index = useSelector(selectSheetIndex);
 
   return (
