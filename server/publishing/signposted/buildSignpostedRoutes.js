@@ -7,7 +7,9 @@ import { traceRoute } from './traceRoute.js';
 import { writeDescriptions } from './writeDescriptions.js';
 
 const MIN_LENGTH_KM = 2;
-const LOOP_ENDS_WITHIN_M = 500;
+const LOOP_ENDS_WITHIN_M = 1000;
+// Some districts map all their signposts as one route.
+const NETWORK_NAME = /netz\b|netzwerk|network|netwerk/i;
 
 function percentOfLength(ways, isCounted) {
   const lengthKm = some => measureTrack(trackFromSegments(some.map(way => way.positions))).lengthKm;
@@ -31,9 +33,8 @@ async function buildTour({ pool, terrain, region }, route) {
   const { segments, branchesM } = traceRoute(ways);
   const track = trackFromSegments(segments.map(segment => addHeights(segment, terrain)));
   const figures = measureTrack(track);
-  // Some districts map all their signposts as one route.
-  const isNetwork = branchesM / 1000 > figures.lengthKm;
-  if (figures.lengthKm < MIN_LENGTH_KM || isNetwork) return null;
+  const isMostlyBranches = branchesM / 1000 > figures.lengthKm;
+  if (figures.lengthKm < MIN_LENGTH_KM || isMostlyBranches) return null;
 
   const descriptions = writeDescriptions({
     ...(await findCourse(pool, track)),
@@ -59,7 +60,8 @@ async function buildTour({ pool, terrain, region }, route) {
 export async function buildSignpostedRoutes({ pool, terrain, region }) {
   const tours = [];
   for (const route of await readRoutes(pool, region.bbox)) {
-    tours.push(await buildTour({ pool, terrain, region }, route));
+    if (!NETWORK_NAME.test(route.name))
+      tours.push(await buildTour({ pool, terrain, region }, route));
   }
   return tours.filter(Boolean);
 }

@@ -5,24 +5,27 @@ import { buildRouteGraph, pathLengthM, takeLongestPath } from './routeGraph.js';
 const BESIDE_M = 250;
 const SAMPLED_SHARES = [0, 0.25, 0.5, 0.75, 1];
 // A shorter gap is a slip of the mapper's, such as a crossing that was left out.
-const MIN_GAP_M = 40;
+const MIN_GAP_M = 60;
 // The rest of a loop is worth giving up a spur of at most this share of its length.
 const MAX_SPUR_SHARE = 0.25;
 
-/** Takes the graph apart into paths, the longest first. */
+/** Takes the graph apart into paths, each before those that branch off it. */
 function splitIntoPaths(points) {
   const paths = [];
   for (const point of points) {
     while (point.links.size > 0) paths.push(takeLongestPath(point));
   }
-  return paths.sort((a, b) => pathLengthM(b) - pathLengthM(a));
+  return paths;
+}
+
+function isBeside({ position }, section) {
+  return section.some(point => distanceM(point.position, position) < BESIDE_M);
 }
 
 function runsBeside(path, section) {
-  return SAMPLED_SHARES.every(share => {
-    const { position } = path[Math.round(share * (path.length - 1))];
-    return section.some(point => distanceM(point.position, position) < BESIDE_M);
-  });
+  return SAMPLED_SHARES.every(share =>
+    isBeside(path[Math.round(share * (path.length - 1))], section),
+  );
 }
 
 /** The section carried on along a path that leaves it near its end, or null if there is none. */
@@ -33,43 +36,50 @@ function carryOn(section, path) {
   return [...section.slice(0, fork), ...(section[fork] === path[0] ? path : path.toReversed())];
 }
 
-/** The route's unbroken sections, and the length of the side branches that are left over. */
+const endsOn = (path, other) => other.includes(path[0]) || other.includes(path.at(-1));
+
+/** Sorts paths into the route's unbroken sections and the side branches that are left over. */
 function findSections(paths) {
   const sections = [];
-  let branchesM = 0;
+  const branches = [];
   for (const path of paths) {
     if (sections.some(section => runsBeside(path, section))) continue;
-    const touched = sections.findIndex(
-      section => section.includes(path[0]) || section.includes(path.at(-1)),
-    );
-    if (touched === -1) {
-      sections.push(path);
-      continue;
-    }
-    const section = sections[touched];
-    const longer = carryOn(section, path) ?? carryOn(section.toReversed(), path)?.reverse();
-    if (longer) sections[touched] = longer;
-    else branchesM += pathLengthM(path);
+    const joined = sections.find(section => endsOn(path, section));
+    const longer =
+      joined && (carryOn(joined, path) ?? carryOn(joined.toReversed(), path)?.reverse());
+    if (longer) sections[sections.indexOf(joined)] = longer;
+    else if (joined || branches.some(branch => endsOn(path, branch))) branches.push(path);
+    else sections.push(path);
   }
-  return { sections, branchesM };
+  return { sections, branches };
 }
 
-const gapM = (before, after) => distanceM(before.at(-1).position, after[0].position);
+function gapM(before, after) {
+  return before && after ? distanceM(before.at(-1).position, after[0].position) : 0;
+}
 
-/** Lines sections up by always adding, at either end, the one that leaves the smallest gap. */
+/** Where in the chain, and which way round, a section adds least to the gaps. */
+function findBestSlot(chain, section) {
+  let best = { addedM: Infinity };
+  for (let at = 0; at <= chain.length; at += 1) {
+    const [before, after] = [chain[at - 1], chain[at]];
+    for (const turned of [section, section.toReversed()]) {
+      const addedM = gapM(before, turned) + gapM(turned, after) - gapM(before, after);
+      if (addedM < best.addedM) best = { addedM, at, turned };
+    }
+  }
+  return best;
+}
+
 function lineUp(sections) {
-  const chain = sections.slice(0, 1);
-  const waiting = new Set(sections.slice(1));
-  while (waiting.size > 0) {
-    const choices = [...waiting].flatMap(section =>
-      [section, section.toReversed()].flatMap(turned => [
-        { section, turned, at: chain.length, gapM: gapM(chain.at(-1), turned) },
-        { section, turned, at: 0, gapM: gapM(turned, chain[0]) },
-      ]),
+  const chain = [];
+  for (const section of sections.toSorted((a, b) => pathLengthM(b) - pathLengthM(a))) {
+    const { addedM, at, turned } = findBestSlot(chain, section);
+    const meetsTheLine = chain.some(
+      other => isBeside(section[0], other) || isBeside(section.at(-1), other),
     );
-    const best = choices.reduce((a, b) => (b.gapM < a.gapM ? b : a));
-    chain.splice(best.at, 0, best.turned);
-    waiting.delete(best.section);
+    const isLooseSpur = meetsTheLine && addedM > pathLengthM(section);
+    if (!isLooseSpur) chain.splice(at, 0, turned);
   }
   return chain;
 }
@@ -89,6 +99,9 @@ function closeSmallGaps(chain) {
  * variants and spurs that are not part of it. Ways for the opposite direction count for neither.
  */
 export function traceRoute(ways) {
-  const { sections, branchesM } = findSections(splitIntoPaths(buildRouteGraph(ways)));
-  return { segments: closeSmallGaps(lineUp(sections)), branchesM };
+  const { sections, branches } = findSections(splitIntoPaths(buildRouteGraph(ways)));
+  return {
+    segments: closeSmallGaps(lineUp(sections)),
+    branchesM: branches.reduce((sum, branch) => sum + pathLengthM(branch), 0),
+  };
 }
