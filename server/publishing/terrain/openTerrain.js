@@ -18,9 +18,10 @@ function interpolate({ side, heights }, shareEast, shareNorth) {
   return upper + (lower - upper) * (y - row);
 }
 
-/** The heights in a folder of SRTM tiles. Tiles are read when first needed. */
-export function openTerrain(dir) {
+/** The heights in a folder of SRTM tiles. They are read when needed, and at most `maxTiles` kept. */
+export function openTerrain(dir, { maxTiles } = {}) {
   const tiles = new LRUCache({
+    max: maxTiles,
     maxSize: MAX_CACHED_BYTES,
     sizeCalculation: tile => tile.heights?.byteLength ?? 1,
   });
