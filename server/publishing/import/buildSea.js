@@ -8,7 +8,7 @@ async function* readPolygons(waterFile) {
     const source = await openShp(waterFile);
     const srid = source.bbox.every(edge => Math.abs(edge) <= 360) ? 4326 : 3857;
     for (let next = await source.read(); !next.done; next = await source.read()) {
-      yield { polygon: next.value, srid };
+      if (next.value) yield { polygon: next.value, srid };
     }
   } catch (error) {
     throw new ContentError(`${waterFile} cannot be read as a shapefile: ${error.message}`);

@@ -140,3 +140,22 @@ describe('an import of a coast, with no box', () => {
     expect((await imported.pool.query('SELECT FROM geo.sea')).rowCount).toBe(1);
   });
 });
+
+describe('an import with water polygons in Mercator', () => {
+  const imported = importForTests({
+    draw: osm =>
+      osm.way(
+        [
+          [8.505, 53.955],
+          [8.605, 53.955],
+        ],
+        { highway: 'cycleway' },
+      ),
+    // From about 8.1° to 9° east, and from 54° to 54.7° north.
+    seaRings: [ring(900_000, 7_170_000, 1_000_000, 7_300_000)],
+  });
+
+  it('puts the sea in the right place', async () => {
+    expect(await isCovered(imported.pool, [8.55, 54.05])).toBe(true);
+  });
+});

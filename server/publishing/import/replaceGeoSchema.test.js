@@ -102,6 +102,21 @@ describe('importing over live data', () => {
     );
   });
 
+  it('refuses a truncated water file', async () => {
+    const seaRings = [
+      [
+        [10, 48],
+        [10, 49],
+        [11, 48],
+        [10, 48],
+      ],
+    ];
+    const { waterFile } = await writeOsmSources(scratch.dir, { draw: street('Deich'), seaRings });
+    await truncate(waterFile, 180);
+
+    await expect(runImport({ waterFile })).rejects.toThrow('cannot be read as a shapefile');
+  });
+
   it('refuses a date that is none', async () => {
     await expect(runImport({ dataDate: '2.10.2018' })).rejects.toThrow('"2.10.2018" is not a date');
   });
