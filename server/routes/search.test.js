@@ -90,20 +90,23 @@ describe('GET /search', () => {
     ['Neuschwanstein Schloss', 'Schloss Neuschwanstein', 'sight'],
     ['Bahnhof Füssen', 'Füssen', 'station'],
     ['Camping', 'Seewiese', 'campsite'],
+    ['Camping Grünten', 'Seewiese', 'campsite'],
     ['Munster', 'Munster', 'village'],
   ])('for "%s" puts %s (%s) first', async (q, name, type) => {
     expect((await search(q))[0]).toMatchObject({ name, type });
   });
 
-  it.each(['Bahnhofstraße Kempten', 'Kempten Bahnhofstr', 'Bahnhofstr. 12a, 87435 Kempten'])(
-    'finds the street in the town that "%s" names',
-    async q => {
-      expect((await search(q))[0]).toMatchObject({
-        name: 'Bahnhofstraße',
-        near: 'Kempten (Allgäu)',
-      });
-    },
-  );
+  it.each([
+    'Bahnhofstraße Kempten',
+    'Kempten Bahnhofstr',
+    'Bahnhofstraße, Kempten (Allgäu)',
+    'Bahnhofstr. 12a, 87435 Kempten',
+  ])('finds the street in the town that "%s" names', async q => {
+    expect((await search(q))[0]).toMatchObject({
+      name: 'Bahnhofstraße',
+      near: 'Kempten (Allgäu)',
+    });
+  });
 
   it('puts the nearer of two namesakes first', async () => {
     expect((await search('Ried', at(20, 20))).map(place => place.near)).toEqual([

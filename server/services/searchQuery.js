@@ -1,6 +1,6 @@
 import { foldQuery, withoutSpaces } from '@radblatt/shared/names/foldName.js';
 import { createNameMatcher, MIN_LETTERS_FOR_TYPO } from '@radblatt/shared/names/matchName.js';
-import { townTerm } from '../publishing/places/searchTerms.js';
+import { townTerms } from '../publishing/places/searchTerms.js';
 
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 // This many letters tell names apart well enough to fetch the candidates.
@@ -41,7 +41,7 @@ function pairsOf(spelling) {
   }));
 }
 
-// Each of these reads the query in one way, and returns a function that scores `{names, town}`.
+// Each of these reads the query in one way, and returns a function that scores `{names, towns}`.
 
 function asName(text) {
   const matchName = createNameMatcher(text);
@@ -51,15 +51,15 @@ function asName(text) {
 function asNameAndTown(name, town) {
   const matchName = asName(name);
   return place => {
-    if (!place.town.startsWith(town)) return 0;
-    return matchName(place) - (place.town === town ? NAMED_TOWN_COST : UNFINISHED_TOWN_COST);
+    if (!place.towns.some(spelling => spelling.startsWith(town))) return 0;
+    return matchName(place) - (place.towns.includes(town) ? NAMED_TOWN_COST : UNFINISHED_TOWN_COST);
   };
 }
 
 function asKeywords(keywords) {
   const matchers = keywords.map(asName);
-  return ({ names, town }) =>
-    Math.min(...matchers.map(match => match({ names: [...names, town] }))) - ANY_ORDER_COST;
+  return ({ names, towns }) =>
+    Math.min(...matchers.map(match => match({ names: [...names, ...towns] }))) - ANY_ORDER_COST;
 }
 
 /**
@@ -85,11 +85,12 @@ export function readSearchQuery(text) {
   ];
 
   return {
+    text,
     prefixes,
     pairs,
     guesses: () => [...new Set([...keywords, ...prefixes.flatMap(correctionsOf)])],
     match({ foldedNames, near }) {
-      const place = { names: foldedNames, town: townTerm(near ?? '') };
+      const place = { names: foldedNames, towns: townTerms(near ?? '') };
       return Math.max(...readings.map(match => match(place)));
     },
   };

@@ -1,11 +1,6 @@
 import { deriveRows } from '../import/deriveRows.js';
 import { searchTermsOf, WELL_KNOWN_IMPORTANCE } from './searchTerms.js';
 
-function toTermRows(place) {
-  const { id, importance, country, lon, lat } = place;
-  return searchTermsOf(place).map(entry => ({ ...entry, id, importance, country, lon, lat }));
-}
-
 /** Builds `search_terms`, with one index for each way in which a search looks places up. */
 export async function buildSearchTerms({ pool, schema }) {
   const table = `${schema}.search_terms`;
@@ -17,7 +12,7 @@ export async function buildSearchTerms({ pool, schema }) {
   await deriveRows(pool, {
     from: `SELECT id, folded_names AS "foldedNames", near, importance, country, lon, lat FROM ${schema}.places`,
     into: table,
-    derive: toTermRows,
+    derive: searchTermsOf,
   });
   await pool.query(`
     CREATE INDEX ON ${table} (term, town) INCLUDE (id, country);

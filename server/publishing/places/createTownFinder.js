@@ -2,15 +2,21 @@ import { growBbox } from '@radblatt/shared/geo/bbox.js';
 import { distanceM } from '@radblatt/shared/geo/distance.js';
 import Flatbush from 'flatbush';
 
-const SEARCH_RADII_M = [12_000, 40_000];
-const LOCATED_BY_A_TOWN = new Set(['city', 'town', 'village']);
+const NEAR_M = 12_000;
+const FAR_M = 40_000;
 
 /** About how far a settlement's streets reach: 0.8 km for 700 people, 4 km for 70,000. */
 const reachM = settlement => 400 + 14 * Math.sqrt(settlement.population);
 
+function mayLocate(settlement, place) {
+  if (place.type === 'city') return settlement.population > place.population;
+  const needsATown = place.type === 'town' || place.type === 'village';
+  return !needsATown || (settlement.type !== 'village' && settlement.name !== place.name);
+}
+
 /**
- * A function from a place `{type, population, lon, lat}` to the settlement that best says where it
- * is, or null. A street gets the village or town that it lies in; these get a larger town nearby.
+ * A function from a place to the settlement that best says where it is, or null. A street gets the
+ * village or town that it lies in, and these get a town nearby.
  */
 export function createTownFinder(settlements) {
   if (settlements.length === 0) return () => null;
@@ -19,22 +25,18 @@ export function createTownFinder(settlements) {
   for (const { lon, lat } of settlements) index.add(lon, lat);
   index.finish();
 
-  function findBest({ lon, lat }, radiusM, isEligible) {
+  function findBest(place, radiusM) {
+    const { lon, lat } = place;
     let best = { settlement: null, remoteness: Infinity };
     for (const found of index.search(...growBbox([lon, lat, lon, lat], radiusM))) {
       const settlement = settlements[found];
       const remoteness =
         distanceM([lon, lat], [settlement.lon, settlement.lat]) / reachM(settlement);
-      if (remoteness < best.remoteness && isEligible(settlement)) best = { settlement, remoteness };
+      if (remoteness < best.remoteness && mayLocate(settlement, place))
+        best = { settlement, remoteness };
     }
     return best.settlement;
   }
 
-  return place => {
-    const isEligible = settlement =>
-      !LOCATED_BY_A_TOWN.has(place.type) ||
-      (settlement.type !== 'village' && settlement.population > place.population);
-    const [nearM, farM] = SEARCH_RADII_M;
-    return findBest(place, nearM, isEligible) ?? findBest(place, farM, isEligible);
-  };
+  return place => findBest(place, NEAR_M) ?? findBest(place, FAR_M);
 }

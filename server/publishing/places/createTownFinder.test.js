@@ -7,9 +7,9 @@ function eastOfCity(km) {
   return { lon, lat };
 }
 
-const CITY = { type: 'city', population: 70_000, ...eastOfCity(0) };
-const VILLAGE = { type: 'village', population: 700, ...eastOfCity(5) };
-const LARGER_VILLAGE = { type: 'village', population: 2000, ...eastOfCity(7) };
+const CITY = { name: 'Stadt', type: 'city', population: 70_000, ...eastOfCity(0) };
+const VILLAGE = { name: 'Dorf', type: 'village', population: 700, ...eastOfCity(5) };
+const LARGER_VILLAGE = { name: 'Markt', type: 'village', population: 2000, ...eastOfCity(7) };
 const findTown = createTownFinder([CITY, VILLAGE, LARGER_VILLAGE]);
 
 describe('createTownFinder', () => {
