@@ -1,12 +1,9 @@
-import { StyleSheet, Switch, View } from 'react-native';
-import { colors } from '../theme/index.js';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, shadows, spacing } from '../theme/index.js';
 import { ListRow } from './ListRow.js';
-import { useSurface } from './Surface.js';
 
 /** The whole row is the switch: the control alone is too small for a gloved thumb. */
 export function SwitchRow({ value, onChange, ...rowProps }) {
-  const surface = useSurface();
-
   return (
     <ListRow
       role="switch"
@@ -15,13 +12,8 @@ export function SwitchRow({ value, onChange, ...rowProps }) {
       aria-checked={value}
       onPress={() => onChange(!value)}
       trailing={
-        <View aria-hidden style={styles.control}>
-          <Switch
-            value={value}
-            thumbColor={colors.white}
-            trackColor={{ true: colors.accent, false: surface.line }}
-            ios_backgroundColor={surface.line}
-          />
+        <View style={[styles.track, value && styles.switchedOn]}>
+          <View style={styles.knob} />
         </View>
       }
       {...rowProps}
@@ -30,5 +22,18 @@ export function SwitchRow({ value, onChange, ...rowProps }) {
 }
 
 const styles = StyleSheet.create({
-  control: { pointerEvents: 'none' },
+  track: {
+    width: 52,
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.resting,
+  },
+  switchedOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
+  knob: {
+    width: 24,
+    height: 24,
+    borderRadius: radii.pill,
+    backgroundColor: colors.white,
+    ...shadows.card,
+  },
 });

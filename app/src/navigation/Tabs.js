@@ -37,7 +37,7 @@ export function Tabs() {
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.white,
-        tabBarInactiveTintColor: colors.restingTab,
+        tabBarInactiveTintColor: colors.resting,
         tabBarStyle: [styles.bar, { height: BAR_HEIGHT + insets.bottom }],
         tabBarLabelStyle: styles.label,
         tabBarAllowFontScaling: false,

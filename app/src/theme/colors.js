@@ -8,7 +8,7 @@ export const colors = {
   inkRaised: '#2c2f36',
   inkLine: '#40444d',
   mutedOnInk: '#aeb2bb',
-  restingTab: '#9296a0',
+  resting: '#8b8f99',
 
   screen: '#f8f8fa',
   white: '#ffffff',

@@ -1,4 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
+import { useForegroundSelector } from '../position/useForegroundSelector.js';
 import { rideEnded, selectIsRiding, selectRide, selectRideCourse } from './rideSlice.js';
 
 export const useIsRiding = () => useSelector(selectIsRiding);
@@ -9,5 +10,5 @@ export const useRideCourse = () => useSelector(selectRideCourse);
 /** The ride with its progress, which changes as the rider moves. */
 export function useRide() {
   const dispatch = useDispatch();
-  return { ...useSelector(selectRide), end: () => dispatch(rideEnded()) };
+  return { ...useForegroundSelector(selectRide), end: () => dispatch(rideEnded()) };
 }

@@ -1,5 +1,5 @@
 /** For each kind of stop, how far off the line a rider would go for it. */
-export const REACH_M_BY_KIND = {
+const REACH_M_BY_KIND = {
   water: 1000,
   food: 1000,
   shop: 1000,
