@@ -17,6 +17,7 @@ import { readRegions } from './readRegions.js';
 
 // While one region's tours are built or its package is written, the others keep the workers busy.
 const REGIONS_AT_ONCE = 4;
+const MAX_TERRAIN_TILES = 8;
 
 function chooseRegions(regions, regionIds, contentDir) {
   if (!regionIds) return regions;
@@ -34,7 +35,9 @@ async function withRun({ regionIds, workerCount, ...given }, work) {
   const geoImport = await readImport(pool);
   if (!geoImport) throw new ContentError('There is no data to publish. Run the import first.');
   const expertTours = await openExpertTours({ pool, contentDir, regionIds });
-  const terrain = openTerrain(terrainDirOf(storageDir, geoImport.id));
+  const terrain = openTerrain(terrainDirOf(storageDir, geoImport.id), {
+    maxTiles: MAX_TERRAIN_TILES,
+  });
   const releaseRepository = createReleaseRepository(pool);
 
   const workDir = path.join(storageDir, 'publishing');
