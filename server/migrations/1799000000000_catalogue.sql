@@ -2,7 +2,6 @@
 
 -- The geodata has no migrations: each import builds the schema `geo` anew.
 CREATE EXTENSION IF NOT EXISTS postgis;
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
 CREATE TABLE packages (
   region_id text NOT NULL,
@@ -13,6 +12,7 @@ CREATE TABLE packages (
   parts jsonb NOT NULL,
   data_date date NOT NULL,
   centre double precision[] NOT NULL,
+  drawn_bbox double precision[] NOT NULL,
   drawn_km2 double precision NOT NULL,
   published_at timestamptz NOT NULL DEFAULT now(),
   PRIMARY KEY (region_id, version)

@@ -4,7 +4,8 @@ export function createCatalogueRepository(pool) {
       const { rows } = await pool.query(`
         SELECT id, name, country, bbox, bytes AS "packageBytes", regions.version,
           free_offer AS "freeOffer", product_id AS "productId",
-          to_char(data_date, 'YYYY-MM-DD') AS "dataDate", centre, tours_sha256 AS "toursHash"
+          to_char(data_date, 'YYYY-MM-DD') AS "dataDate", centre, drawn_bbox AS "drawnBbox",
+          tours_sha256 AS "toursHash"
         FROM regions
         JOIN packages ON (region_id, packages.version) = (id, regions.version)
         ORDER BY id`);

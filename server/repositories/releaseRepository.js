@@ -2,23 +2,14 @@ import { hash } from 'node:crypto';
 import { inTransaction } from '../database/inTransaction.js';
 
 function savePackage(client, regionId, built) {
-  const { version, sha256, bytes, formatVersion, parts, dataDate, centre, drawnKm2 } = built;
+  const file = [built.sha256, built.bytes, built.formatVersion, JSON.stringify(built.parts)];
+  const map = [built.dataDate, built.centre, built.drawnBbox, built.drawnKm2];
   return client.query(
-    `INSERT INTO packages
-       (region_id, version, sha256, bytes, format_version, parts, data_date, centre, drawn_km2)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+    `INSERT INTO packages (region_id, version, sha256, bytes, format_version, parts,
+       data_date, centre, drawn_bbox, drawn_km2)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
      ON CONFLICT DO NOTHING`,
-    [
-      regionId,
-      version,
-      sha256,
-      bytes,
-      formatVersion,
-      JSON.stringify(parts),
-      dataDate,
-      centre,
-      drawnKm2,
-    ],
+    [regionId, built.version, ...file, ...map],
   );
 }
 

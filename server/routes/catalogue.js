@@ -20,6 +20,6 @@ export function createCatalogueRouter({ catalogueService }) {
 // stream.pipeline would report a client that hangs up as a failure.
 function sendChunks(res, chunks) {
   return new Promise((resolve, reject) => {
-    Readable.from(chunks).on('error', reject).pipe(res).on('close', resolve);
+    Readable.from(chunks, { objectMode: false }).on('error', reject).pipe(res).on('close', resolve);
   });
 }

@@ -13,10 +13,10 @@ export function createCatalogueService({ catalogueRepository }) {
     yield `{"regions":${JSON.stringify(regions.map(toCatalogueRegion))},"tours":[`;
     let separator = '';
     for (const regionId of tourRegionIds) {
-      for (const tour of await catalogueRepository.listTourTexts(regionId)) {
-        yield separator + tour;
-        separator = ',';
-      }
+      const tours = await catalogueRepository.listTourTexts(regionId);
+      if (tours.length === 0) continue;
+      yield separator + tours.join();
+      separator = ',';
     }
     yield ']}';
   }

@@ -68,7 +68,12 @@ export async function releaseMadeUpPackage({
   for (const [name, content] of Object.entries(files ?? makeUpFiles(region))) {
     await writeInto(dir, name, content);
   }
-  const facts = { dataDate: DATA_DATE, centre: bboxCentre(region.bbox), drawnKm2: 300 };
+  const facts = {
+    dataDate: DATA_DATE,
+    centre: bboxCentre(region.bbox),
+    drawnBbox: region.bbox,
+    drawnKm2: 300,
+  };
   const releaseRepository = createReleaseRepository(pool);
   await releasePackage({ releaseRepository, storageDir, region, dir, facts, tours });
   await rm(dir, { recursive: true });

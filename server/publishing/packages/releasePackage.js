@@ -6,7 +6,7 @@ import { writePackage } from './writePackage.js';
 
 /**
  * Packs `dir` and puts it in the catalogue with the region's tours. `facts` are the package's
- * `{dataDate, centre, drawnKm2}`.
+ * `{dataDate, centre, drawnBbox, drawnKm2}`.
  *
  * The server hands out only packages that the database lists, and the database is written last.
  * So riders see nothing of a run that stops half way.

@@ -40,7 +40,7 @@ export async function publishRegion(run, region, area) {
     writeDataFiles({ pool, geoImport, region, drawnBbox: area.drawnBbox, tiles, dir }),
   ]);
 
-  const facts = { dataDate: geoImport.dataDate, centre: area.centre, drawnKm2: area.drawnKm2 };
+  const facts = { ...area, dataDate: geoImport.dataDate };
   const release = await releasePackage({
     releaseRepository,
     storageDir,

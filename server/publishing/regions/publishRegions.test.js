@@ -143,6 +143,10 @@ describe('a region that the data covers in part', () => {
     expect(opacities).toEqual([255, 0]);
   });
 
+  test('is listed with the box that it has map for', async () => {
+    expect((await listed('east')).drawnBbox).toEqual([10.34, 47.715, 10.38, 47.725]);
+  });
+
   test('has its centre on drawn map', async () => {
     expect(bboxContains([10.34, 47.715, 10.38, 47.725], (await listed('east')).centre)).toBe(true);
   });

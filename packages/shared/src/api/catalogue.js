@@ -18,6 +18,8 @@ const regionSchema = z.object({
   freeOffer: z.boolean(),
   productId: z.string().nullable(),
   dataDate: z.iso.date(),
+  // The data may cover only part of the box. These two tell where the map really is.
+  drawnBbox: bboxSchema,
   centre: positionSchema,
   // Tours can change while the package, and so its version, stays the same.
   toursHash: z.string(),
