@@ -25,15 +25,15 @@ export function DistanceMarks({ course }) {
 }
 
 const styles = StyleSheet.create({
-  // Square and filled, so that it is not taken for a numbered junction, which is a ring.
+  // Square, so that it is taken neither for the rider nor for a numbered junction.
   mark: {
     minWidth: MARK_SIZE.height,
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.sm,
     borderWidth: 2,
-    borderColor: colors.white,
-    backgroundColor: colors.accent,
+    borderColor: colors.accent,
+    backgroundColor: colors.white,
   },
-  number: { color: colors.white, fontSize: 13, lineHeight: 20, fontWeight: '800' },
+  number: { color: colors.accent, fontSize: 13, lineHeight: 20, fontWeight: '800' },
 });

@@ -1,7 +1,7 @@
 import { bboxContains, growBbox } from '@radblatt/shared/geo/bbox.js';
 import { distanceM } from '@radblatt/shared/geo/distance.js';
 
-const MIN_SPACING_DP = 72;
+const MIN_SPACING_DP = 96;
 const MARK_SIZE_DP = 32;
 // The map moves with the rider between two updates of the view.
 const VIEW_MARGIN_DP = 120;
