@@ -90,7 +90,8 @@ describe('GET /search', () => {
     ['Neuschwanstein Schloss', 'Schloss Neuschwanstein', 'sight'],
     ['Bahnhof Füssen', 'Füssen', 'station'],
     ['Camping', 'Seewiese', 'campsite'],
-    ['Camping Grünten', 'Seewiese', 'campsite'],
+    ['Camping Ried', 'Seewiese', 'campsite'],
+    ['Ried Camping', 'Seewiese', 'campsite'],
     ['Munster', 'Munster', 'village'],
   ])('for "%s" puts %s (%s) first', async (q, name, type) => {
     expect((await search(q))[0]).toMatchObject({ name, type });

@@ -5,7 +5,8 @@ import { readSearchQuery } from './searchQuery.js';
 const MAX_RESULTS = 15;
 // Folding makes "Münster" and "Munster" equal. The one that is spelled as typed comes first.
 const SAME_SPELLING_BONUS = 0.08;
-const MIN_LANDMARK_MATCH = 0.9;
+const MIN_LANDMARK_IMPORTANCE = 0.45;
+const MIN_LANDMARK_MATCH = 0.8;
 const AROUND_LANDMARK_M = 8000;
 
 const positionOf = place => [place.lon, place.lat];
@@ -48,12 +49,13 @@ export function createSearchService({ searchRepository, listCountries }) {
 
   /** Reads "Camping Hopfensee" as a search for "Camping" from the lake, if that is a candidate. */
   async function findAroundLandmark({ pairs }, candidates, scope) {
+    const landmarks = candidates.filter(place => place.importance >= MIN_LANDMARK_IMPORTANCE);
     const halves = pairs.flatMap(({ head, tail }) => [
       [head, tail],
       [tail, head],
     ]);
     for (const [wantedText, landmarkText] of halves) {
-      const [landmark] = rank(candidates, readSearchQuery(landmarkText), scope.position);
+      const [landmark] = rank(landmarks, readSearchQuery(landmarkText), scope.position);
       if (!landmark || landmark.match < MIN_LANDMARK_MATCH) continue;
 
       const wanted = readSearchQuery(wantedText);
