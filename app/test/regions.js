@@ -15,6 +15,7 @@ export function regionOf({ id = 'de-kempten', version = 1, productId = null, ...
     name: 'Kempten',
     country: 'DE',
     bbox,
+    drawnBbox: bbox,
     centre: bboxCentre(bbox),
     packageUrl: `/packages/${id}-${version}.zip`,
     packageBytes: 24_000_000,

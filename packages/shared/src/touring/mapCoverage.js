@@ -33,10 +33,10 @@ export const totalLengthM = stretches =>
 /** Each distinct set of regions of which one is needed. Positions in no region need none. */
 function choicesFor(positions, regions) {
   const bbox = bboxOf(positions);
-  const nearby = regions.filter(region => bboxesOverlap(region.bbox, bbox));
+  const nearby = regions.filter(region => bboxesOverlap(region.drawnBbox, bbox));
   const choicesByKey = new Map();
   for (const position of positions) {
-    const options = nearby.filter(region => bboxContains(region.bbox, position));
+    const options = nearby.filter(region => bboxContains(region.drawnBbox, position));
     const key = options.map(({ id }) => id).join();
     if (options.length > 0) choicesByKey.set(key, { key, options });
   }

@@ -10,11 +10,13 @@ const course = createCourse({ geometry: [at(0), at(60_000)], segmentStarts: [0] 
 const region = (id, fromKm, toKm, burden = 1) => ({
   id,
   burden,
-  bbox: [...at(fromKm * 1000 - 1, -1000), ...at(toKm * 1000 + 1, 1000)],
+  drawnBbox: [...at(fromKm * 1000 - 1, -1000), ...at(toKm * 1000 + 1, 1000)],
 });
 
 const piecesWithout = regions =>
-  unmappedPieces(course, position => regions.some(({ bbox }) => bboxContains(bbox, position)));
+  unmappedPieces(course, position =>
+    regions.some(({ drawnBbox }) => bboxContains(drawnBbox, position)),
+  );
 
 function needed(catalogue, downloaded = []) {
   const positions = piecesWithout(downloaded).map(({ position }) => position);

@@ -15,7 +15,7 @@ export function TourMapsSheet({ positions, coverageText, onClose }) {
   const goToTab = useGoToTab();
   const isOnline = useIsOnline();
   const regions = useNeededRegions(positions);
-  const isOffered = position => regions.some(({ bbox }) => bboxContains(bbox, position));
+  const isOffered = position => regions.some(({ drawnBbox }) => bboxContains(drawnBbox, position));
 
   return (
     <Sheet
