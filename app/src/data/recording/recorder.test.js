@@ -1,5 +1,6 @@
 import { readGpx } from '@radblatt/shared/gpx/readGpx.js';
 import { writeGpx } from '@radblatt/shared/gpx/writeGpx.js';
+import { durationOf } from '@radblatt/shared/track/duration.js';
 import { measureTrack } from '@radblatt/shared/track/measureTrack.js';
 import {
   killAndRelaunch,
@@ -9,6 +10,7 @@ import {
   settle,
 } from '../../../test/recording.js';
 import { findTour, listTours, readTrack } from '../tours/tourQueries.js';
+import { durationSAt } from './recordingSlice.js';
 import {
   beginRecording,
   discardRecording,
@@ -86,6 +88,12 @@ describe('saving', () => {
     const { track } = await readGpx(Uint8Array.from(Buffer.from(gpx)));
 
     expect(measureTrack(track)).toEqual(live);
+  });
+
+  test("its points' times give the duration that was shown live", async () => {
+    const app = await launchAfterTwoKm();
+    const liveS = durationSAt(recordingOf(app), Date.now());
+    expect(durationOf(await savedTrack(app))).toBe(liveS);
   });
 
   test('a failed save leaves the ride paused and whole', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 import {
   killAndRelaunch,
   launchRecording,
@@ -13,7 +13,7 @@ const BATTERY_WARNING = 'Recording uses a lot of battery';
 const WILL_PAUSE = /recording pauses whenever you lock the screen/;
 
 async function press(...names) {
-  for (const name of names) await fireEventAsync.press(screen.getByRole('button', { name }));
+  for (const name of names) await userEvent.press(screen.getByRole('button', { name }));
 }
 
 async function openMap(grant, settings = {}) {
