@@ -1,6 +1,6 @@
 /** Tours that are not the shown one lie on the map like highlighter, so the ways stay readable. */
 export const tourTints = {
-  expert: 'rgba(147, 51, 234, 0.32)',
+  expert: 'rgba(255, 122, 0, 0.42)',
   own: 'rgba(39, 77, 211, 0.34)',
 };
 

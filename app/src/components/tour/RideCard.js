@@ -12,7 +12,6 @@ import { TourDescription } from './TourDescription.js';
 import { TourFigures } from './TourFigures.js';
 import { TourLine } from './TourLine.js';
 
-const PANEL_SHARE = 0.6;
 const CHART_DP = 112;
 
 /**
@@ -27,6 +26,7 @@ export function RideCard({
   titleAction,
   mapAction,
   footer,
+  panelShare = 0.6,
   children,
 }) {
   const insets = useScreenInsets();
@@ -79,7 +79,7 @@ export function RideCard({
       overlay={overlay}
       panel={panel}
       footer={footer}
-      panelShare={PANEL_SHARE}
+      panelShare={panelShare}
     />
   );
 }

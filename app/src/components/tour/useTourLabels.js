@@ -12,7 +12,7 @@ export function useTourLabels(tour) {
   const facts = [
     region?.name,
     tour.createdAt && format.date(tour.createdAt),
-    tour.durationS && format.duration(tour.durationS),
+    tour.durationS && t('tours.duration', { time: format.duration(tour.durationS) }),
   ];
 
   return {

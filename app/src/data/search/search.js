@@ -1,12 +1,11 @@
 import { searchEndpoint } from '@radblatt/shared/api/search.js';
 import { foldName } from '@radblatt/shared/names/foldName.js';
 import { createNameMatcher } from '@radblatt/shared/names/matchName.js';
-import { createPacer } from '@radblatt/shared/pacer.js';
 import { RequestFailure } from '../api/RequestFailure.js';
-import { readPlaces } from '../regions/regionFiles.js';
 import { selectUsableRegions } from '../regions/regionSelectors.js';
 import { selectIsOnline } from '../system/systemSlice.js';
 import { rankNames } from './rankNames.js';
+import { searchRegions } from './searchRegions.js';
 
 /** The server's places, or null if it cannot give them. */
 async function searchServer(api, { query, origin, signal }) {
@@ -35,17 +34,6 @@ function mergeWithPlaces(localResults, places, query) {
   ];
 }
 
-async function searchRegions(files, regions, request) {
-  const letOthersRun = createPacer();
-  const results = [];
-  for (const region of regions) {
-    await letOthersRun();
-    if (request.signal?.aborted) break;
-    results.push(...rankNames(await readPlaces(files, region), request));
-  }
-  return results;
-}
-
 /**
  * Finds `query` among the local names and the server's places or, when the server gives none, the
  * places of the downloaded regions. Distances are from `origin`, which may be null.
@@ -58,10 +46,7 @@ export const search =
     if (places)
       return { isOffline: false, results: mergeWithPlaces(localResults, places, request.query) };
 
-    const regionResults = await searchRegions(
-      device.files,
-      selectUsableRegions(getState()),
-      request,
-    );
-    return { isOffline: true, results: rankNames([...localResults, ...regionResults], request) };
+    const regions = selectUsableRegions(getState());
+    const results = await searchRegions(device.files, regions, { ...request, localResults });
+    return { isOffline: true, results };
   };

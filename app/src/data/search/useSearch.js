@@ -41,9 +41,11 @@ export function useSearch(text, { isPointsOnly }) {
     const controller = new AbortController();
     const { signal } = controller;
     const settle = outcome => !signal.aborted && setAnswer({ ...outcome, query });
+    const onFirstResults = results => settle({ results, isOffline: true, status: 'ready' });
 
     const timer = setTimeout(() => {
-      dispatch(search({ query, origin: selectOrigin(getState()), localNames, signal })).then(
+      const origin = selectOrigin(getState());
+      dispatch(search({ query, origin, localNames, signal, onFirstResults })).then(
         found => settle({ ...found, status: 'ready' }),
         () => settle({ ...NOTHING, status: 'failed' }),
       );

@@ -5,8 +5,6 @@ import { joinChunks, unpackChunk } from './trackChunks.js';
 const SUMMARY_COLUMNS = `id, type, origin, region_id, name, length_km, ascent_m, descent_m,
   duration_s, west, south, east, north, sketch, created_at, updated_at`;
 
-const bboxOfRow = row => [row.west, row.south, row.east, row.north];
-
 function summaryOf(row) {
   return {
     id: row.id,
@@ -18,7 +16,7 @@ function summaryOf(row) {
     ascentM: row.ascent_m,
     descentM: row.descent_m,
     durationS: row.duration_s,
-    bbox: bboxOfRow(row),
+    bbox: [row.west, row.south, row.east, row.north],
     sketch: JSON.parse(row.sketch),
     createdAt: row.created_at,
     updatedAt: row.updated_at,
@@ -31,17 +29,8 @@ export async function listTours(database, { type }) {
   return rows.map(summaryOf);
 }
 
-/** Every tour, as `{id, name, regionId, bbox}`. */
-export async function listTourNames(database) {
-  const rows = await database.all(
-    'SELECT id, name, region_id, west, south, east, north FROM tours',
-  );
-  return rows.map(row => ({
-    id: row.id,
-    name: row.name,
-    regionId: row.region_id,
-    bbox: bboxOfRow(row),
-  }));
+export async function listAllTours(database) {
+  return (await database.all(`SELECT ${SUMMARY_COLUMNS} FROM tours`)).map(summaryOf);
 }
 
 /** The newest tours of one type whose box overlaps `bbox`, as `{id, type, regionId}`. */

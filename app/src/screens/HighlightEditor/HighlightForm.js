@@ -2,17 +2,14 @@ import { MAX_HIGHLIGHT_NOTE_CHARS, MAX_HIGHLIGHT_TITLE_CHARS } from '@radblatt/s
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText.js';
 import { ButtonRow } from '../../components/ButtonRow.js';
-import { ChoicePills } from '../../components/ChoicePills.js';
 import { DeleteButton } from '../../components/DeleteButton.js';
-import { CATEGORY_ICONS } from '../../components/highlight/categoryIcons.js';
 import { Notice } from '../../components/Notice.js';
 import { PillButton } from '../../components/PillButton.js';
 import { Screen } from '../../components/Screen.js';
 import { TextField } from '../../components/TextField.js';
-import { HIGHLIGHT_CATEGORIES } from '../../data/highlights/highlightFields.js';
 import { spacing } from '../../theme/index.js';
+import { CategoryField } from './CategoryField.js';
 import { PhotoField } from './PhotoField.js';
 import { useHighlightDraft } from './useHighlightDraft.js';
 
@@ -23,11 +20,6 @@ export function HighlightForm({ highlight }) {
 
   const isNew = !highlight.id;
   const titleError = errorKeys.title && t(errorKeys.title[0]);
-  const categories = HIGHLIGHT_CATEGORIES.map(value => ({
-    value,
-    label: t(`highlights.categories.${value}`),
-    icon: CATEGORY_ICONS[value],
-  }));
 
   // The title may have scrolled out of sight, and focusing it brings it back with its error.
   useEffect(() => {
@@ -61,18 +53,7 @@ export function HighlightForm({ highlight }) {
           autoFocus={isNew}
           onChangeText={title => change({ title })}
         />
-        <View style={styles.categories}>
-          <AppText variant="eyebrow" tone="muted" aria-hidden>
-            {t('highlights.fields.category')}
-          </AppText>
-          <ChoicePills
-            label={t('highlights.fields.category')}
-            options={categories}
-            value={draft.category}
-            isWrapping
-            onChange={category => change({ category })}
-          />
-        </View>
+        <CategoryField category={draft.category} onChange={category => change({ category })} />
         <TextField
           label={t('highlights.fields.note')}
           placeholder={t('highlights.fields.optional')}
@@ -90,5 +71,4 @@ export function HighlightForm({ highlight }) {
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.xl },
-  categories: { gap: spacing.sm },
 });

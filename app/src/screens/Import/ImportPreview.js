@@ -11,6 +11,8 @@ import { RideCard } from '../../components/tour/RideCard.js';
 import { TourNameSheet } from '../../components/tour/TourNameSheet.js';
 import { saveImportedTour } from '../../data/tours/importThunks.js';
 
+const PANEL_SHARE_WITH_SWITCH = 0.68;
+
 export function ImportPreview({ gpx }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -68,6 +70,7 @@ export function ImportPreview({ gpx }) {
         />
       }
       footer={footer}
+      panelShare={waypoints.length > 0 ? PANEL_SHARE_WITH_SWITCH : undefined}
     >
       <TourNameSheet
         isOpen={isRenaming}

@@ -1,7 +1,7 @@
 import { toDp } from '../../../components/map/viewport.js';
 
 const FIRST_CELL_DP = 12;
-export const MAX_PINS = 100;
+const MAX_PINS = 100;
 
 /** One highlight for each cell of a grid, which grows coarser until the map can carry them. */
 export function spaceOutPins(highlights, zoom, cellDp = FIRST_CELL_DP) {
