@@ -80,7 +80,9 @@ export async function findCoverage({ pool, schema }) {
        WHERE tags->>'natural' = 'water' AND coalesce(tags->>'water', 'lake') IN ('lake', 'reservoir')
          AND area_m2 >= $1 AND ST_Overlaps(areas.geom, dry.geom)
      ),
-     offshore AS MATERIALIZED (SELECT ST_Buffer(geom, $2::float) AS geom FROM dry),
+     offshore AS MATERIALIZED (
+       SELECT ST_Buffer(ST_SimplifyPreserveTopology(geom, $2::float / 10), $2) AS geom FROM dry
+     ),
      coastal_sea AS (
        SELECT ST_Intersection(sea.geom, offshore.geom) AS geom
        FROM ${schema}.sea JOIN offshore ON ST_Intersects(sea.geom, offshore.geom)
