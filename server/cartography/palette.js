@@ -15,10 +15,10 @@ export const palette = {
     wetland: '#e8f4f5',
     sand: '#fff5d9',
     rock: '#efeef2',
-    settlement: '#efe4e0',
+    settlement: '#f2e8e5',
     industry: '#e9e6ed',
   },
-  building: '#d0c2b8',
+  building: '#d5c8be',
   roof: '#ded2c8',
   shadow: '#6f7890',
   contour: '#c0905a',
@@ -31,8 +31,8 @@ export const palette = {
   railway: '#55524f',
 
   // These differ in lightness and along blue–yellow, which red-green colour blindness leaves intact.
-  traffic: { none: '#00625f', light: '#45a02a', moderate: '#ffd978', heavy: '#f4aaa4' },
-  roadEdge: { moderate: '#b58a2e', heavy: '#b8575a' },
+  traffic: { none: '#00625f', light: '#45a02a', moderate: '#ffd978', heavy: '#f5a394' },
+  roadEdge: { moderate: '#b58a2e', heavy: '#b04e44' },
   closed: '#d9d7d4',
   closedEdge: '#a9a6a2',
   road: {
@@ -43,8 +43,8 @@ export const palette = {
   streetEdge: '#b5aba0',
   hairline: '#8d8c88',
 
-  band: { national: '#e64fb8', regional: '#b06be6', local: '#c99bee' },
-  shield: { national: '#a3127a', regional: '#7a35b0', local: '#7a35b0' },
+  band: { national: '#d93fe0', regional: '#a877ea', local: '#c4a0f0' },
+  shield: { national: '#a1128f', regional: '#7a35b0', local: '#7a35b0' },
 
   service: '#84451c',
   warning: '#b3261e',

@@ -1,5 +1,7 @@
-import { boxHolds } from '../mercator.js';
 import { createInkMeter } from '../lines/inkMeter.js';
+import { boxHolds } from '../mercator.js';
+import { NETWORK_RANKS } from '../network/rankEdges.js';
+
 import { contourWishes, riverWishes } from './lineWishes.js';
 import { nameWish, peakWish } from './nameWishes.js';
 import { placeLabels } from './placeLabels.js';
@@ -23,15 +25,15 @@ function measureInk({ area, network }) {
 
 /** Everything that could be written or marked on a sheet. Where room is short, the first wins. */
 function listWishes({ area, network, places, services, junctions, rivers }, terrain) {
-  const { edges, ranks } = network;
+  const { edges, ofRank } = network;
   const ofType = (...types) => places.filter(place => types.includes(place.type));
-  const ofRank = (...wanted) => edges.filter(edge => wanted.includes(ranks.get(edge)));
+
   return [
     junctions.map(junctionWish),
     serviceWishes(services, ['station']),
-    ofType('city', 'town', 'village').map(nameWish),
-    ferryWishes(network),
-    stepsWishes(network),
+    ofType('city', 'town', 'village', 'largeLake').map(nameWish),
+    ferryWishes(ofRank('ferry')),
+    stepsWishes(edges, ofRank(...NETWORK_RANKS)),
     serviceWishes(services, ['campsite']),
     climbWishes(ofRank('quiet', 'busy'), terrain, 20),
     shieldWishes(edges),

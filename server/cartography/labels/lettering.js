@@ -21,6 +21,7 @@ export const LETTERING = {
   suburb: onLand(fonts.semiBold, 10.5, palette.softInk, 0.4),
   hamlet: onLand(fonts.medium, 10, palette.softInk),
   peak: onLand(fonts.italic, 10, palette.softInk),
+  largeLake: onLand(fonts.italic, 14, palette.waterText, 1),
   lake: onLand(fonts.italic, 11, palette.waterText),
   river: onLand(fonts.italic, 11, palette.waterText, 0.8),
   route: onLand(fonts.italic, 10.5, palette.shield.regional, 0.2),

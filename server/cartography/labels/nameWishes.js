@@ -9,6 +9,7 @@ const RULES_BY_TYPE = {
   village: { gaps: [3, 9, 16] },
   suburb: { gaps: [2, 10, 18], spacing: { minorPlace: 60 }, maxInk: 45 },
   hamlet: { gaps: [3, 7], spacing: { minorPlace: 66 }, maxInk: 10 },
+  largeLake: { gaps: [6, 14] },
   lake: { gaps: [6, 14], spacing: { lake: 60 }, maxInk: 20 },
 };
 

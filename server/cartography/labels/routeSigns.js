@@ -13,11 +13,9 @@ export function routeTitle({ name }) {
   return title.length <= MAX_NAME_CHARS ? title : null;
 }
 
-/** What a route's shield says: its code, or else its initials. A district's whole network has none. */
+/** What a route's shield says: its code, if it has one. A district's whole network has none. */
 export function shieldText({ ref, name }) {
   if (WHOLE_NETWORK.test(name ?? '')) return null;
   const code = ref?.split(';')[0].trim();
-  if (code && code.length <= MAX_SHIELD_CHARS && !NETWORK_CODE.test(code)) return code;
-  const initials = shortName(name ?? '').match(/\p{Lu}/gu) ?? [];
-  return initials.length > 1 ? initials.slice(0, 3).join('') : null;
+  return code && code.length <= MAX_SHIELD_CHARS && !NETWORK_CODE.test(code) ? code : null;
 }

@@ -54,8 +54,10 @@ export function shieldWishes(edges) {
   });
 }
 
+/** The names of routes. For a local one, a shield is enough. */
 export function routeNameWishes(edges) {
-  const titleOf = route => route.network !== 'local' && routeTitle(route);
+  const titleOf = route =>
+    route.network === 'local' && shieldText(route) ? null : routeTitle(route);
   return coursesOf(edges, titleOf).flatMap(({ text, points }) =>
     wishesAlong(points, {
       mark: { kind: 'route', text },

@@ -19,6 +19,9 @@ const SPACING_DP = {
 // In a town centre there is no room for these, and nobody doubts that they are there.
 const MAX_INK = { shop: 4, food: 4, lodging: 4, viewpoint: 6, shelter: 6 };
 
+// These matter where there is nothing else.
+const SOLITUDE_DP = { shelter: 55, viewpoint: 30 };
+
 const SIZE = [SIGN_DP.service, SIGN_DP.service];
 
 function serviceWish({ type, point }) {
@@ -26,7 +29,7 @@ function serviceWish({ type, point }) {
   return {
     anchor: point,
     listOptions: () => [optionAt(point, SIZE, mark), ...optionsAround(point, SIZE, mark, [-2, 3])],
-    spacing: { [type]: SPACING_DP[type] },
+    spacing: { [type]: SPACING_DP[type], service: SOLITUDE_DP[type] ?? 0 },
     maxInk: MAX_INK[type],
     isOnWay: type === 'station',
   };

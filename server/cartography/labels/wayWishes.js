@@ -1,7 +1,6 @@
 import { joinAlike, joinIntoStrokes } from '../lines/joinIntoStrokes.js';
 import { directionAt, middleOf, resample } from '../lines/measure.js';
 import { findClimbs } from '../network/climbs.js';
-import { isNetworkRank } from '../network/rankEdges.js';
 import { wishesAlong } from './lineWishes.js';
 import { fromTheMiddle, optionAt, optionsAround } from './options.js';
 import { SIGN_DP } from './signSizes.js';
@@ -44,15 +43,14 @@ function signWish(kind, { points }) {
   };
 }
 
-export function ferryWishes({ edges, ranks }) {
-  const ferries = edges.filter(edge => ranks.get(edge) === 'ferry');
+export function ferryWishes(ferries) {
   return joinIntoStrokes(ferries).map(stroke => signWish('ferry', stroke));
 }
 
 /** Signs for the steps that would take a rider by surprise: where a way seems to go on. */
-export function stepsWishes({ edges, ranks }) {
-  const networkWaysAt = junction =>
-    junction.edges.filter(edge => isNetworkRank(ranks.get(edge))).length;
+export function stepsWishes(edges, networkEdges) {
+  const network = new Set(networkEdges);
+  const networkWaysAt = junction => junction.edges.filter(edge => network.has(edge)).length;
   const isInTheWay = ({ way, ends }) => way.network || Math.min(...ends.map(networkWaysAt)) === 1;
   return edges
     .filter(edge => edge.way.kind === 'steps' && isInTheWay(edge))

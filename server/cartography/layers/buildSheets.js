@@ -3,7 +3,8 @@ import { toGeometry } from '../lines/toGeometry.js';
 import { METRES_PER_DP } from '../mercator.js';
 import { generaliseNetwork } from '../network/generaliseNetwork.js';
 import { generaliseRailways } from '../network/generaliseRailways.js';
-import { listSheets, readSheet } from './readSheet.js';
+import { listSheets } from './listSheets.js';
+import { readSheet } from './readSheet.js';
 
 const COLUMNS_BY_TABLE = {
   map_ways: `rank text, traffic text, surface text,

@@ -1,25 +1,28 @@
-import { growBox, METRES_PER_DP, TILE_DP } from '../mercator.js';
-import { MAX_DEAD_END_DP } from '../network/deadEnds.js';
+import { METRES_PER_DP } from '../mercator.js';
 
-/** About 26 km. The map is worked out a sheet at a time, so memory does not grow with the data. */
-const SHEET_DP = 8 * TILE_DP;
-
-// With this much of its neighbours in view, a sheet comes to the same result at their border.
-const MARGIN_DP = MAX_DEAD_END_DP;
-
-const MIN_LAKE_IMPORTANCE = 0.28;
+const LAKE_IMPORTANCE = { named: 0.28, large: 0.5 };
+const WATER_WIDTH_DP = { wideRiver: 6, lake: 60 };
 const MIN_DRAWN_TUNNEL_DP = 8;
-const WIDE_RIVER_DP = 6;
+const STATION_REACH_DP = 12;
+
+const metres = dp => dp * METRES_PER_DP;
 
 const IS_IN_AREA = 'geom && ST_MakeEnvelope($1, $2, $3, $4, 3857)';
+const IS_RAILWAY = `tags->>'railway' IN ('rail', 'light_rail', 'narrow_gauge')`;
 const COORDINATES = `ST_AsGeoJSON(ST_Scale(geom, ${1 / METRES_PER_DP}, ${1 / METRES_PER_DP}), 2, 0)`;
+
+const flowsInWater = (schema, widthDp) => `EXISTS (
+  SELECT FROM ${schema}.map_cover AS water WHERE cover = 'water' AND ST_Covers(
+    water.geom, ST_Buffer(ST_LineInterpolatePoint(lines.geom, 0.5), ${metres(widthDp / 2)}, 2)
+  )
+)`;
 
 const QUERIES = {
   ways: schema => `
     SELECT kind, access, surface, traffic, network, ref,
       cycleway_left AS "cyclewayLeft", cycleway_right AS "cyclewayRight", is_link AS "isLink",
       is_bridge AS "isBridge", is_tunnel AS "isTunnel", is_rail_trail AS "isRailTrail",
-      is_tunnel AND ST_Length(geom) > ${MIN_DRAWN_TUNNEL_DP * METRES_PER_DP} AS "isLongTunnel",
+      is_tunnel AND ST_Length(geom) > ${metres(MIN_DRAWN_TUNNEL_DP)} AS "isLongTunnel",
       CASE WHEN network IS NOT NULL THEN ARRAY(
         SELECT DISTINCT relation_id FROM ${schema}.route_ways WHERE way_id = ways.way_id ORDER BY 1
       ) END AS "routeIds",
@@ -34,51 +37,34 @@ const QUERIES = {
       WHERE ${IS_IN_AREA} AND network IS NOT NULL
     )`,
   places: schema => `
-    SELECT type, name, ele, ${COORDINATES} AS geometry FROM ${schema}.places
-    WHERE ${IS_IN_AREA} AND type <> 'street' AND (type <> 'lake' OR importance >= ${MIN_LAKE_IMPORTANCE})
+    SELECT name, ele, ${COORDINATES} AS geometry,
+      CASE WHEN type = 'lake' AND importance >= ${LAKE_IMPORTANCE.large} THEN 'largeLake' ELSE type END
+    FROM ${schema}.places
+    WHERE ${IS_IN_AREA} AND type <> 'street'
+      AND (type <> 'lake' OR importance >= ${LAKE_IMPORTANCE.named})
     ORDER BY ele DESC NULLS LAST, importance DESC, id`,
   services: schema => `
     SELECT type, ${COORDINATES} AS geometry FROM ${schema}.services
-    WHERE ${IS_IN_AREA} ORDER BY name IS NULL, id`,
+    WHERE ${IS_IN_AREA} AND (type <> 'station' OR EXISTS (
+      SELECT FROM ${schema}.lines
+      WHERE ${IS_RAILWAY} AND ST_DWithin(lines.geom, services.geom, ${metres(STATION_REACH_DP)})
+    ))
+    ORDER BY name IS NULL, id`,
   junctions: schema => `
     SELECT ref, ${COORDINATES} AS geometry FROM ${schema}.junctions
     WHERE ${IS_IN_AREA} AND ref ~ '^[0-9]{1,3}$' ORDER BY node_id`,
   railways: schema => `
     SELECT coalesce(tags->>'tunnel', 'no') <> 'no' AS "isTunnel", ${COORDINATES} AS geometry
     FROM ${schema}.lines
-    WHERE ${IS_IN_AREA} AND tags->>'railway' IN ('rail', 'light_rail', 'narrow_gauge')
-      AND NOT tags ? 'service'
-    ORDER BY osm_id`,
+    WHERE ${IS_IN_AREA} AND ${IS_RAILWAY} AND NOT tags ? 'service' ORDER BY osm_id`,
   rivers: schema => `
-    SELECT tags->>'name' AS name, ${COORDINATES} AS geometry, EXISTS (
-      SELECT FROM ${schema}.map_cover WHERE cover = 'water' AND ST_Covers(
-        map_cover.geom, ST_Buffer(ST_LineInterpolatePoint(lines.geom, 0.5), ${(WIDE_RIVER_DP / 2) * METRES_PER_DP}, 2)
-      )
-    ) AS "isWide"
+    SELECT tags->>'name' AS name, ${COORDINATES} AS geometry,
+      ${flowsInWater(schema, WATER_WIDTH_DP.wideRiver)} AS "isWide"
     FROM ${schema}.lines
-    WHERE ${IS_IN_AREA} AND tags->>'waterway' = 'river' AND tags ? 'name' ORDER BY osm_id`,
+    WHERE ${IS_IN_AREA} AND tags->>'waterway' = 'river' AND tags ? 'name'
+      AND NOT ${flowsInWater(schema, WATER_WIDTH_DP.lake)}
+    ORDER BY osm_id`,
 };
-
-/**
- * The sheets that hold any way or place, row by row from the north-west. Each has its `box`, and
- * the `area` around it that is taken into account.
- */
-export async function listSheets({ pool, schema }) {
-  const sheetOf = edge => `floor(${edge}(geom) / ${SHEET_DP * METRES_PER_DP})::int`;
-  const { rows } = await pool.query(`
-    WITH spans AS (
-      SELECT DISTINCT ${['ST_XMin', 'ST_XMax', 'ST_YMin', 'ST_YMax'].map(sheetOf)}
-      FROM (SELECT geom FROM ${schema}.ways UNION ALL SELECT geom FROM ${schema}.places) AS features
-    )
-    SELECT DISTINCT x, y
-    FROM spans AS span(west, east, south, north),
-      generate_series(west, east) AS x, generate_series(south, north) AS y
-    ORDER BY y DESC, x`);
-  return rows.map(({ x, y }) => {
-    const box = [x, y, x + 1, y + 1].map(sheets => sheets * SHEET_DP);
-    return { box, area: growBox(box, MARGIN_DP) };
-  });
-}
 
 function withCoordinates(row) {
   if (row.geometry) {

@@ -23,17 +23,17 @@ function lookOf(way, rank) {
 
 /**
  * Turns the ways of a sheet into what the cycle map draws of them: `lines`, the `bands` of signed
- * routes and the `roadsideRows`. The `edges` and their `ranks` come with them, for the labels.
+ * routes and the `roadsideRows`. The `edges` and `ofRank` come with them, for the labels.
  */
 export function generaliseNetwork(ways, area) {
   const edges = splitAtJunctions(ways.filter(way => way.access !== 'none' || isMainRoad(way)));
-  const ranks = rankEdges(edges, area);
-  const lookOfEdge = edge => lookOf(edge.way, ranks.get(edge));
+  const { rankOf, ofRank } = rankEdges(edges, area);
+  const lookOfEdge = edge => lookOf(edge.way, rankOf(edge));
 
-  const roads = edges.filter(edge => canHaveRoadsidePath(edge.way, ranks.get(edge)));
+  const roads = edges.filter(edge => canHaveRoadsidePath(edge.way, rankOf(edge)));
   const { rows, remainders } = findRoadsidePaths(roads, edges);
 
-  const drawn = edges.filter(edge => ranks.get(edge));
+  const drawn = edges.filter(edge => rankOf(edge));
   const whole = drawn.filter(edge => !remainders.has(edge));
   const trimmed = drawn.flatMap(
     edge => remainders.get(edge)?.map(points => ({ ...lookOfEdge(edge), points })) ?? [],
@@ -42,7 +42,7 @@ export function generaliseNetwork(ways, area) {
 
   return {
     edges,
-    ranks,
+    ofRank,
     lines: [...joinAlike(whole, lookOfEdge), ...trimmed],
     bands: joinAlike(signed, edge => ({ network: edge.way.network })),
     roadsideRows: rows,

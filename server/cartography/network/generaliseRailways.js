@@ -2,7 +2,7 @@ import { findCrowded } from '../lines/findCrowded.js';
 import { joinAlike, joinIntoStrokes } from '../lines/joinIntoStrokes.js';
 import { splitAtJunctions } from '../lines/splitAtJunctions.js';
 
-const CLEARANCE_DP = 2;
+const CLEARANCE_DP = 3;
 
 /** One line for each railway in an area, however many tracks it has. */
 export function generaliseRailways(tracks, area) {

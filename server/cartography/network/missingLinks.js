@@ -1,26 +1,24 @@
 import FlatQueue from 'flatqueue';
 import { otherEnd } from '../lines/splitAtJunctions.js';
 
-const MAX_LINK_DP = 80;
+// About 1.4 km, which crosses a small town.
+const MAX_LINK_DP = 110;
 
-function shortestLink(looseEnd, { isNetwork, canLink }) {
-  const behind = otherEnd(looseEnd.edges.find(isNetwork), looseEnd);
-  const reached = new Set([behind]);
+const edgesTo = step => (step.edge ? [...edgesTo(step.previous), step.edge] : []);
+
+function shortestPath(start, { canFollow, isTarget }) {
+  const reached = new Set();
   const queue = new FlatQueue();
-  queue.push({ junction: looseEnd, length: 0, edges: [] }, 0);
+  queue.push({ junction: start, length: 0 }, 0);
 
-  while (queue.length > 0) {
-    const { junction, length, edges } = queue.pop();
-    if (length > MAX_LINK_DP) break;
-    if (reached.has(junction)) continue;
-    if (junction !== looseEnd && junction.edges.some(isNetwork)) return edges;
-    reached.add(junction);
-    for (const edge of junction.edges.filter(canLink)) {
-      const onwards = length + edge.length;
-      queue.push(
-        { junction: otherEnd(edge, junction), length: onwards, edges: [...edges, edge] },
-        onwards,
-      );
+  while (queue.length > 0 && queue.peekValue() <= MAX_LINK_DP) {
+    const step = queue.pop();
+    if (reached.has(step.junction)) continue;
+    if (step.junction !== start && step.junction.edges.some(isTarget)) return edgesTo(step);
+    reached.add(step.junction);
+    for (const edge of step.junction.edges.filter(canFollow)) {
+      const length = step.length + edge.length;
+      queue.push({ junction: otherEnd(edge, step.junction), length, edge, previous: step }, length);
     }
   }
   return [];
@@ -28,10 +26,20 @@ function shortestLink(looseEnd, { isNetwork, canLink }) {
 
 /**
  * A lane becomes a residential street at the first house, and would seem to end there. These are
- * the lesser edges that lead from each loose end of the network to its nearest other part.
+ * the lesser edges that lead on from each loose end of the network: to its nearest other part, and
+ * to its nearest backbone.
  */
-export function findMissingLinks(edges, { isNetwork, canLink }) {
+export function findMissingLinks(network, { isBackbone, canLink }) {
+  const included = new Set(network);
+  const isNetwork = edge => included.has(edge);
   const isLoose = junction => junction.edges.filter(isNetwork).length === 1;
-  const looseEnds = edges.filter(isNetwork).flatMap(edge => edge.ends.filter(isLoose));
-  return new Set(looseEnds.flatMap(end => shortestLink(end, { isNetwork, canLink })));
+  const searches = [
+    { canFollow: edge => canLink(edge) && !isNetwork(edge), isTarget: isNetwork },
+    { canFollow: canLink, isTarget: edge => isNetwork(edge) && isBackbone(edge) },
+  ];
+
+  return network
+    .flatMap(edge => edge.ends.filter(isLoose))
+    .flatMap(looseEnd => searches.flatMap(search => shortestPath(looseEnd, search)))
+    .filter(edge => !isNetwork(edge));
 }

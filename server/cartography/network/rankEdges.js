@@ -4,53 +4,72 @@ import { findMissingLinks } from './missingLinks.js';
 import { isGoodToRide, isMainRoad, rankWay } from './rankWay.js';
 import { findScraps } from './scraps.js';
 
+/** The ranks that a rider plans a tour on. */
+export const NETWORK_RANKS = ['quiet', 'gravel', 'busy', 'ferry'];
+
+/** About 2 km. */
+export const MAX_DEAD_END_DP = 160;
+
+// A good way that goes on only as a rough one is worth showing sooner than a true dead end.
+const MAX_STUB_DP = 60;
+
+// Anything shorter is a speck, whatever it joins.
+const MAX_SCRAP_DP = 20;
+
 // About 40 m: a bridge over a river or a motorway, which is worth a detour to reach.
 const MIN_LONG_BRIDGE_DP = 3;
-
-const isForward = rank => rank === 'quiet' || rank === 'gravel';
-
-/** Whether a rank is one of those that a rider plans a tour on. */
-export const isNetworkRank = rank => isForward(rank) || rank === 'busy' || rank === 'ferry';
 
 const isBackbone = ({ way }) =>
   Boolean(way.network) || way.isRailTrail || isMainRoad(way) || way.kind === 'ferry';
 
 const isLongBridge = ({ way, length }) => way.isBridge && length >= MIN_LONG_BRIDGE_DP;
 
-/** A Map from each edge in an area to its rank: that of its way, corrected by where it leads. */
-export function rankEdges(edges, area) {
+function startRanking(edges) {
   const ranks = new Map(edges.map(edge => [edge, rankWay(edge.way)]));
-  const ofRank = (...wanted) => edges.filter(edge => wanted.includes(ranks.get(edge)));
+  const isPaved = edge => edge.way.surface === 'paved';
+  return {
+    rankOf: edge => ranks.get(edge),
+    ofRank: (...wanted) => edges.filter(edge => wanted.includes(ranks.get(edge))),
+    bringForward: edge => ranks.set(edge, isPaved(edge) ? 'quiet' : 'gravel'),
+    stepBack(edge) {
+      const rank = ranks.get(edge);
+      if (rank === 'hairline') ranks.set(edge, null);
+      if ((rank === 'quiet' || rank === 'gravel') && !isBackbone(edge)) {
+        ranks.set(edge, isPaved(edge) ? 'street' : 'hairline');
+      }
+    },
+  };
+}
 
-  function stepBack(edge) {
-    if (isForward(ranks.get(edge)) && !isBackbone(edge)) {
-      ranks.set(edge, edge.way.surface === 'paved' ? 'street' : 'hairline');
-    }
-  }
-
-  for (const edge of findDeadEnds(edges, isBackbone)) {
-    if (ranks.get(edge) === 'hairline') ranks.set(edge, null);
-    else stepBack(edge);
-  }
-
-  const findMesh = createMeshFinder(edges, area);
+function thinOutMeshes({ ofRank, stepBack }, findMesh) {
   const thinOut = (thinned, fixed) =>
     findMesh(thinned, fixed)
       .filter(edge => !isLongBridge(edge))
       .forEach(stepBack);
+  const quiet = ofRank('quiet');
   thinOut(
-    ofRank('quiet').filter(edge => !isBackbone(edge)),
-    ofRank('quiet').filter(isBackbone),
+    quiet.filter(edge => !isBackbone(edge)),
+    quiet.filter(isBackbone),
   );
   thinOut(ofRank('gravel'), ofRank('quiet'));
+}
 
-  const links = findMissingLinks(edges, {
-    isNetwork: edge => isNetworkRank(ranks.get(edge)),
-    canLink: edge => isGoodToRide(edge.way) && !isNetworkRank(ranks.get(edge)),
-  });
-  for (const edge of links) ranks.set(edge, edge.way.surface === 'paved' ? 'quiet' : 'gravel');
+/**
+ * Ranks each edge in an area by its way, then corrects that by where the edge leads. Gives
+ * `rankOf(edge)` and `ofRank(...ranks)`.
+ */
+export function rankEdges(edges, area) {
+  const ranking = startRanking(edges);
+  const { rankOf, ofRank, bringForward, stepBack } = ranking;
+  const network = () => ofRank(...NETWORK_RANKS);
+  const canLink = edge => isGoodToRide(edge.way);
 
-  findScraps(ofRank('quiet', 'gravel')).forEach(stepBack);
-  for (const edge of findScraps(ofRank('hairline'))) ranks.set(edge, null);
-  return ranks;
+  findDeadEnds(edges, { isGoal: isBackbone, maxLength: MAX_DEAD_END_DP }).forEach(stepBack);
+  thinOutMeshes(ranking, createMeshFinder(edges, area));
+  findMissingLinks(network(), { isBackbone, canLink }).forEach(bringForward);
+  findDeadEnds(network(), { isGoal: isBackbone, maxLength: MAX_STUB_DP }).forEach(stepBack);
+  findScraps(network(), MAX_STUB_DP).forEach(stepBack);
+  findScraps(ofRank('quiet', 'gravel'), MAX_SCRAP_DP).forEach(stepBack);
+  findScraps(ofRank('hairline'), MAX_SCRAP_DP).forEach(stepBack);
+  return { rankOf, ofRank };
 }

@@ -1,7 +1,5 @@
-const MAX_SCRAP_DP = 24;
-
-/** The edges that belong to a connected piece too small to read as a way. */
-export function findScraps(edges) {
+/** The edges that belong to a connected piece of at most `maxLength` in all. */
+export function findScraps(edges, maxLength) {
   const waiting = new Set(edges);
   const scraps = [];
   for (const first of waiting) {
@@ -14,7 +12,7 @@ export function findScraps(edges) {
         piece.push(...junction.edges.filter(next => waiting.delete(next)));
       }
     }
-    if (length <= MAX_SCRAP_DP) scraps.push(...piece);
+    if (length <= maxLength) scraps.push(...piece);
   }
   return scraps;
 }

@@ -8,7 +8,7 @@ import { overviewLines, streets, tracks, widthScale } from './streets.js';
 
 function overviewLayers(z, { maxZoom }) {
   return [
-    landCover(`map_cover_${maxZoom}`),
+    landCover({ table: `map_cover_${maxZoom}` }),
     waters(`map_cover_${maxZoom}`, `map_sea_${maxZoom}`),
     overviewLines(z, `map_lines_${maxZoom}`),
     borders,
@@ -18,7 +18,7 @@ function overviewLayers(z, { maxZoom }) {
 
 function streetLayers(z) {
   return [
-    landCover(),
+    landCover({ opacity: z >= 15 ? 0.65 : 1 }),
     waterways(1.4 * widthScale(z)),
     waters(),
     z === 14 && buildings,

@@ -19,8 +19,7 @@ const [PAPER, SHADOW, SUNLIGHT] = [palette.paper, palette.shadow, palette.white]
 function shadeOf(slopeEast, slopeNorth) {
   const awayFromLight = (slopeNorth - slopeEast) * Math.SQRT1_2;
   const darkness = awayFromLight + STEEPNESS_WEIGHT * Math.hypot(slopeEast, slopeNorth);
-  const shade = darkness / (Math.abs(darkness) + HALF_SHADE_SLOPE);
-  return shade;
+  return darkness / (Math.abs(darkness) + HALF_SHADE_SLOPE);
 }
 
 function colourOf(shade) {

@@ -6,12 +6,12 @@ const coverRules = Object.entries(palette.cover).map(([cover, colour]) =>
   rule({ cover }, fill(colour, { gamma: 0.6 })),
 );
 
-export const landCover = (table = 'map_cover') => ({
+export const landCover = ({ table = 'map_cover', opacity = 1 } = {}) => ({
   name: 'landCover',
   sql: `
     SELECT cover, geom FROM geo.${table}
     WHERE geom && !bbox! AND cover <> 'water' ORDER BY area_m2 DESC, osm_id`,
-  passes: [pass(coverRules, { 'comp-op': 'multiply' })],
+  passes: [pass(coverRules, { 'comp-op': 'multiply', opacity })],
 });
 
 export const buildings = {

@@ -1,7 +1,7 @@
 import { LETTERING } from '../labels/lettering.js';
 import { rule, text } from '../mapnik/styling.js';
 
-const UPRIGHT_KINDS = ['city', 'town', 'village', 'suburb', 'hamlet', 'peak', 'lake'];
+const UPRIGHT_KINDS = ['city', 'town', 'village', 'suburb', 'hamlet', 'peak', 'lake', 'largeLake'];
 const CURVED_KINDS = ['river', 'route', 'road', 'contour'];
 
 /** The import has found room for this text, so Mapnik must not leave it out. */

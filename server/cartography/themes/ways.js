@@ -6,7 +6,7 @@ const GRAVEL_WIDTH = 1;
 const LINK_WIDTH = 1.1;
 const EDGES_WIDTH = 1;
 
-const DASHES_BY_SURFACE = { firm: [5, 2], rough: [1.6, 1.6], unknown: [5, 1.6, 1.4, 1.6] };
+const DASHES_BY_SURFACE = { firm: [5.4, 1.6], rough: [2.4, 3.2], unknown: [6, 1.8, 1.2, 1.8] };
 
 const waysOf = (...ranks) => `
   SELECT * FROM geo.map_ways WHERE geom && !bbox! AND rank IN ('${ranks.join("', '")}')
@@ -67,7 +67,7 @@ export const quietWays = {
     pass([
       rule(
         { is_rail_trail: true },
-        dashes(palette.traffic.none, 7, [1.2, 5.8], { 'stroke-dashoffset': 5.1 }),
+        dashes(palette.traffic.none, 7, [1.2, 5.8], { 'stroke-dashoffset': 4.9 }),
       ),
     ]),
     pass([
