@@ -6,6 +6,7 @@ const BESIDE_M = 250;
 const SAMPLED_SHARES = [0, 0.25, 0.5, 0.75, 1];
 // A shorter gap is a slip of the mapper's, such as a crossing that was left out.
 const MIN_GAP_M = 60;
+const MAX_SCRAP_M = 100;
 // The rest of a loop is worth giving up a spur of at most this share of its length.
 const MAX_SPUR_SHARE = 0.25;
 
@@ -71,6 +72,7 @@ function findBestSlot(chain, section) {
   return best;
 }
 
+/** Puts the sections in order, without the loose spurs and scraps that add more gap than line. */
 function lineUp(sections) {
   const chain = [];
   for (const section of sections.toSorted((a, b) => pathLengthM(b) - pathLengthM(a))) {
@@ -78,8 +80,9 @@ function lineUp(sections) {
     const meetsTheLine = chain.some(
       other => isBeside(section[0], other) || isBeside(section.at(-1), other),
     );
-    const isLooseSpur = meetsTheLine && addedM > pathLengthM(section);
-    if (!isLooseSpur) chain.splice(at, 0, turned);
+    const lengthM = pathLengthM(section);
+    const isStray = addedM > lengthM && (meetsTheLine || lengthM < MAX_SCRAP_M);
+    if (!isStray) chain.splice(at, 0, turned);
   }
   return chain;
 }

@@ -93,6 +93,10 @@ describe('traceRoute', () => {
     ]);
   });
 
+  it('leaves out a scrap of way far from the line', () => {
+    expect(trace(way([0, 0], [6, 0]), way([3, 2], [3, 2.01]))).toEqual([line([0, 0], [6, 0])]);
+  });
+
   it('measures the branches that it left out', () => {
     const { branchesM } = traceRoute([way([0, 0], [3, 0], [6, 0]), way([3, 0], [3, 1])]);
 
