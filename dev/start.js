@@ -18,9 +18,11 @@ async function keep(starting) {
 
 try {
   const server = await keep(startDevServer());
-  const stopped = stopSignal();
   const metro = await keep(startMetro());
   const preview = await keep(startPreview({ port: PREVIEW_PORT, apiUrl: server.url }));
+  // Vite's own listener would end the process before Metro and the server are stopped.
+  process.removeAllListeners('SIGTERM');
+  const stopped = stopSignal();
 
   console.log(`
 Radblatt is running with ${server.content}. Ctrl+C stops it.

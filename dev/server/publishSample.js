@@ -5,6 +5,7 @@
 
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import {
   createLocalDatabase,
@@ -23,6 +24,7 @@ import { sampleFingerprint } from './sampleFingerprint.js';
 const SAMPLES_DIR = path.resolve(import.meta.dirname, '../../.dev/samples');
 // Holds the fingerprint of the last sample that was built to the end.
 const LATEST_FILE = path.join(SAMPLES_DIR, '../latest-sample');
+const WORKER_COUNT = Math.min(4, availableParallelism());
 
 function sampleOf(fingerprint) {
   const dir = path.join(SAMPLES_DIR, fingerprint);
@@ -55,7 +57,11 @@ async function build(sample, report) {
   report('Making up the sample landscape');
   const { osmFile, terrainDir, contentDir } = await writeSampleLandscape(sample.dir);
   await importGeodata({ ...target, files: [osmFile], terrainDir });
-  const { withoutData, refused } = await publishRegions({ ...target, contentDir });
+  const { withoutData, refused } = await publishRegions({
+    ...target,
+    contentDir,
+    workerCount: WORKER_COUNT,
+  });
   if (withoutData.length > 0 || refused.length > 0) {
     throw new Error(`The sample is incomplete: ${JSON.stringify({ withoutData, refused })}`);
   }

@@ -1,23 +1,14 @@
-import { mkdir, rm } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import PQueue from 'p-queue';
-import { createPool } from '../../database/createPool.js';
-import { createReleaseRepository } from '../../repositories/releaseRepository.js';
 import { ContentError } from '../ContentError.js';
-import { openExpertTours } from '../expertTours/openExpertTours.js';
-import { readImport } from '../import/readImport.js';
-import { startTileWorkers } from '../packages/startTileWorkers.js';
-import { openTerrain } from '../terrain/openTerrain.js';
-import { terrainDirOf } from '../terrain/terrainStore.js';
-import { withContentLock } from '../withContentLock.js';
 import { findDrawnArea } from './drawnArea.js';
 import { publishRegion } from './publishRegion.js';
 import { readRegions } from './readRegions.js';
+import { withPublishingRun } from './withPublishingRun.js';
 
 // While one region's tours are built or its package is written, the others keep the workers busy.
 const REGIONS_AT_ONCE = 4;
-const MAX_TERRAIN_TILES = 8;
 
 function chooseRegions(regions, regionIds, contentDir) {
   if (!regionIds) return regions;
@@ -27,41 +18,6 @@ function chooseRegions(regions, regionIds, contentDir) {
     throw new ContentError(`Unknown region: ${unknown.join(', ')}. The ids are in ${file}.`);
   }
   return regions.filter(region => regionIds.includes(region.id));
-}
-
-/** Sets up what the regions of one run share, hands it to `work`, and clears up after. */
-async function withRun({ regionIds, workerCount, ...given }, work) {
-  const { pool, databaseUrl, storageDir, contentDir } = given;
-  const geoImport = await readImport(pool);
-  if (!geoImport) throw new ContentError('There is no data to publish. Run the import first.');
-  const expertTours = await openExpertTours({ pool, contentDir, regionIds });
-  const terrain = openTerrain(terrainDirOf(storageDir, geoImport.id), {
-    maxTiles: MAX_TERRAIN_TILES,
-  });
-  const releaseRepository = createReleaseRepository(pool);
-
-  const workDir = path.join(storageDir, 'publishing');
-  await mkdir(workDir, { recursive: true });
-  const tileWorkers = startTileWorkers({
-    count: workerCount,
-    databaseUrl,
-    terrainDir: terrain.dir,
-  });
-  try {
-    return await work({
-      ...given,
-      geoImport,
-      expertTours,
-      terrain,
-      releaseRepository,
-      workDir,
-      tileWorkers,
-    });
-  } finally {
-    await tileWorkers.stop();
-    // This also removes what an interrupted run has left.
-    await rm(workDir, { recursive: true, force: true, maxRetries: 3 });
-  }
 }
 
 async function publishEach(run, regions) {
@@ -110,15 +66,6 @@ export async function publishRegions({
   const regions = await readRegions(contentDir);
   const chosen = chooseRegions(regions, regionIds, contentDir);
 
-  const pool = createPool(databaseUrl, { options: '-c jit=off' });
-  const settings = { pool, databaseUrl, storageDir, contentDir, isForced, workerCount, report };
-  try {
-    return await withContentLock(pool, () =>
-      withRun({ ...settings, regionIds: regions.map(({ id }) => id) }, run =>
-        publishEach(run, chosen),
-      ),
-    );
-  } finally {
-    await pool.end();
-  }
+  const settings = { databaseUrl, storageDir, contentDir, regions, isForced, workerCount, report };
+  return withPublishingRun(settings, run => publishEach(run, chosen));
 }
