@@ -9,7 +9,8 @@ export function createCatalogueRouter({ catalogueService }) {
     const { revision, jsonChunks } = await catalogueService.openCatalogue(regionIds);
 
     res.set({ ETag: `W/"${revision}"`, 'Cache-Control': 'no-cache' });
-    if (req.fresh) {
+    // req.fresh gives up at the `no-cache` that fetch() adds to every conditional request.
+    if (req.get('If-None-Match')?.includes(`"${revision}"`)) {
       res.status(304).end();
       return;
     }

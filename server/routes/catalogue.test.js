@@ -87,7 +87,10 @@ test('is compressed', async () => {
 test('is not sent again while nothing has changed', async () => {
   const { headers } = await getCatalogue();
   await publish({ id: 'de-ries' }, ['crater']);
-  expect((await getCatalogue().set('If-None-Match', headers.etag)).status).toBe(304);
+  const again = await fetch(`${server.url}/catalogue`, {
+    headers: { 'If-None-Match': headers.etag },
+  });
+  expect(again.status).toBe(304);
 });
 
 test('is sent again when only a tour has changed', async () => {

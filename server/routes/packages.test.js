@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { readdir, writeFile } from 'node:fs/promises';
+import { readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { packageIndexEndpoint, receiptHeaders } from '@radblatt/shared/api/packages.js';
 import request from 'supertest';
@@ -87,6 +87,12 @@ describe('after two updates', async () => {
       'de-updated-3.zip',
     ]);
   });
+});
+
+test('a listed package whose file is lost is the server’s fault', async () => {
+  const { packageUrl } = await server.publish({ id: 'de-lost' });
+  await rm(path.join(server.storageDir, packageUrl));
+  expect((await get(packageUrl)).status).toBe(500);
 });
 
 test('a file that an interrupted publish left behind is not served', async () => {

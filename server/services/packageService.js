@@ -1,3 +1,4 @@
+import { access } from 'node:fs/promises';
 import { ERROR_CODES } from '@radblatt/shared/api/errorCodes.js';
 import { packageFile } from '../config/packageFile.js';
 import { Refusal } from './Refusal.js';
@@ -14,8 +15,12 @@ export function createPackageService({ catalogueRepository, purchaseService, sto
       const { freeOffer, productId, sha256, formatVersion, packageBytes, parts } = found;
       if (!freeOffer) await purchaseService.requirePurchase(productId, receipt);
 
+      // A listed package without its file is the server's fault, and must not pass as a 404.
+      const file = packageFile(storageDir, { regionId, version });
+      await access(file);
+
       return {
-        file: packageFile(storageDir, { regionId, version }),
+        file,
         sha256,
         isFree: freeOffer,
         index: { formatVersion, packageBytes, parts },
