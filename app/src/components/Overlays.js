@@ -1,5 +1,4 @@
 import { useCallback, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { ConfirmSheet } from './ConfirmSheet.js';
 import { SheetHost } from './SheetHost.js';
 import { Toasts } from './Toasts.js';
@@ -9,10 +8,10 @@ import { ConfirmContext } from './useConfirm.js';
 export function Overlays({ children }) {
   const [asked, setAsked] = useState(null);
 
-  const confirm = useCallback(question => {
-    Keyboard.dismiss();
-    return new Promise(resolve => setAsked({ question, resolve }));
-  }, []);
+  const confirm = useCallback(
+    question => new Promise(resolve => setAsked({ question, resolve })),
+    [],
+  );
 
   const handleAnswer = isConfirmed => {
     setAsked(null);

@@ -1,5 +1,6 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../theme/index.js';
+import { AboveKeyboard } from './AboveKeyboard.js';
 import { AppText } from './AppText.js';
 import { BackButton } from './BackButton.js';
 import { useScreenInsets } from './useScreenInsets.js';
@@ -18,7 +19,7 @@ export function Screen({ title, hasBack = false, actions, footer, isScrolling = 
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <AboveKeyboard style={styles.screen}>
       <View style={[styles.fill, clearance]}>
         {(Boolean(title) || hasBack) && (
           <View style={[styles.column, styles.header]}>
@@ -43,7 +44,7 @@ export function Screen({ title, hasBack = false, actions, footer, isScrolling = 
         )}
         {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

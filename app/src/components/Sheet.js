@@ -1,7 +1,8 @@
 import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../theme/index.js';
 import { AppText } from './AppText.js';
 import { RoundButton } from './RoundButton.js';
@@ -14,6 +15,11 @@ export function Sheet({ eyebrow, title, onClose, actions, children }) {
   const { t } = useTranslation();
   useBackButton(onClose);
   const isCovered = useIsCoveredSheet();
+
+  // A sheet only rises above a keyboard that opens after it. One that is open already would hide it.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   const header = (
     <View style={styles.header}>

@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../theme/index.js';
+import { AboveKeyboard } from './AboveKeyboard.js';
 
 const RISE_DP = 120;
 const CLOSING_DRAG_DP = 80;
@@ -41,10 +42,7 @@ export function SheetFrame({ label, header, isCovered, onClose, children }) {
         onPress={() => onClose()}
         style={styles.backdrop}
       />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.stage, { paddingTop: insets.top + spacing.lg }]}
-      >
+      <AboveKeyboard style={[styles.stage, { paddingTop: insets.top + spacing.lg }]}>
         <Animated.View
           onAccessibilityEscape={onClose}
           style={[styles.card, { paddingBottom: insets.bottom + spacing.lg }, slide]}
@@ -54,7 +52,7 @@ export function SheetFrame({ label, header, isCovered, onClose, children }) {
           </GestureDetector>
           {children}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Screen } from '../components/Screen.js';
 import { useIsWide } from '../components/useIsWide.js';
 import { useScreenInsets } from '../components/useScreenInsets.js';
@@ -19,13 +19,7 @@ export function StoreScreen({ navigation, route }) {
   const insets = useScreenInsets();
   const regions = useFreshCatalogue();
 
-  const openSheet = useCallback(
-    regionId => {
-      Keyboard.dismiss();
-      navigation.setParams({ regionId });
-    },
-    [navigation],
-  );
+  const openSheet = useCallback(regionId => navigation.setParams({ regionId }), [navigation]);
   const closeSheet = useCallback(() => navigation.setParams({ regionId: null }), [navigation]);
   useEffect(() => navigation.addListener('blur', closeSheet), [navigation, closeSheet]);
 
