@@ -1,6 +1,5 @@
-import { cellsAround, WELL_KNOWN_IMPORTANCE } from '../publishing/places/searchTerms.js';
-
-const UNDEFINED_TABLE = '42P01';
+import { queryGeodata } from '../database/queryGeodata.js';
+import { cellsAround, WELL_KNOWN_IMPORTANCE } from '../search/searchTerms.js';
 
 // Every look-up reads a short range of one index, so a search is as quick on a country as on a
 // district. Terms hold only letters and digits, which all sort before "~".
@@ -38,15 +37,7 @@ const KNOWN_PREFIXES = `
 
 /** Finds candidates for a search. Ranking them is the service's job. */
 export function createSearchRepository(pool) {
-  async function select(name, text, values) {
-    try {
-      return (await pool.query({ name, text, values })).rows;
-    } catch (error) {
-      const isBeforeFirstImport = error.code === UNDEFINED_TABLE;
-      if (isBeforeFirstImport) return [];
-      throw error;
-    }
-  }
+  const select = (name, text, values) => queryGeodata(pool, { name, text, values });
 
   return {
     /** For each prefix, up to `limit` each of the closest spellings, best known and nearest. */

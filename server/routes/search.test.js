@@ -12,8 +12,8 @@ const at = (eastKm, northKm) => offsetPosition([10.3, 47.7], eastKm * 1000, nort
 const from = ([lon, lat]) => ({ lon, lat });
 
 function draw(osm) {
-  const street = (name, east, north) =>
-    osm.way([at(east, north), at(east + 0.2, north)], { highway: 'residential', name });
+  const street = (name, east, north, km = 0.2) =>
+    osm.way([at(east, north), at(east + km, north)], { highway: 'residential', name });
 
   osm.node(at(0, 0), { place: 'town', name: 'Füssen', population: 15_000 });
   osm.node(at(0, 20), { place: 'city', name: 'Kempten (Allgäu)', population: 70_000 });
@@ -34,7 +34,7 @@ function draw(osm) {
   osm.way([at(6, 6), at(7, 6), at(7, 7), at(6, 6)], { natural: 'water', name: 'Forggensee' });
 
   street('Bahnhofstraße', 0, 0.1);
-  street('Bahnhofstraße', 0.2, 0.1);
+  street('Bahnhofstr.', 0.2, 0.1, 0.1);
   street('Bahnhofstraße', 0, 20.1);
   street('Kemptener Str.', 0, 0.2);
   for (let count = 0; count < 40; count += 1)

@@ -1,6 +1,6 @@
 import { distanceM } from '@radblatt/shared/geo/distance.js';
 import { rankPlace } from '@radblatt/shared/places/rankPlace.js';
-import { readSearchQuery } from './searchQuery.js';
+import { readSearchQuery } from '../search/searchQuery.js';
 
 const MAX_RESULTS = 15;
 // Folding makes "Münster" and "Munster" equal. The one that is spelled as typed comes first.

@@ -1,4 +1,4 @@
-import Cursor from 'pg-cursor';
+import { streamRows } from '../../database/streamRows.js';
 
 const BATCH_ROWS = 5000;
 
@@ -12,15 +12,10 @@ export async function deriveRows(pool, { from, into, derive }) {
       JSON.stringify(rows.flatMap(row => derive(row))),
     ]);
 
-  const reader = await pool.connect();
-  try {
-    const cursor = reader.query(new Cursor(from));
-    let rows = await cursor.read(BATCH_ROWS);
-    while (rows.length > 0) {
-      [, rows] = await Promise.all([insert(rows), cursor.read(BATCH_ROWS)]);
-    }
-  } finally {
-    // After a failure the cursor is still open, so the connection is not fit for reuse.
-    reader.release(true);
+  const batch = [];
+  for await (const row of streamRows(pool, from, BATCH_ROWS)) {
+    batch.push(row);
+    if (batch.length === BATCH_ROWS) await insert(batch.splice(0));
   }
+  await insert(batch);
 }

@@ -42,13 +42,13 @@ export async function buildPlaces({ pool, schema }) {
   await pool.query(`
     CREATE TABLE ${schema}.places AS
     WITH grouped AS (
-      SELECT *, ST_ClusterDBSCAN(geom, ${SAME_PLACE_MERCATOR_M}, 1) OVER (PARTITION BY name, type, near) AS namesake
+      SELECT *, ST_ClusterDBSCAN(geom, ${SAME_PLACE_MERCATOR_M}, 1) OVER (PARTITION BY folded_names[1], type, near) AS namesake
       FROM ${schema}.found_places
     ),
     merged AS (
       -- A node marks the centre better than an area does, and the longest way stands for a street.
-      SELECT DISTINCT ON (name, type, near, namesake) * FROM grouped
-      ORDER BY name, type, near, namesake, importance DESC, size = 0 DESC, size DESC, lon, lat
+      SELECT DISTINCT ON (folded_names[1], type, near, namesake) * FROM grouped
+      ORDER BY folded_names[1], type, near, namesake, importance DESC, size = 0 DESC, size DESC, lon, lat, name
     )
     SELECT row_number() OVER (ORDER BY geom, type, name)::int AS id,
       name, folded_names, type, importance, population, ele, near, country, lon, lat, geom

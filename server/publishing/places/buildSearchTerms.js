@@ -1,5 +1,5 @@
 import { deriveRows } from '../import/deriveRows.js';
-import { searchTermsOf, WELL_KNOWN_IMPORTANCE } from './searchTerms.js';
+import { searchTermsOf, WELL_KNOWN_IMPORTANCE } from '../../search/searchTerms.js';
 
 /** Builds `search_terms`, with one index for each way in which a search looks places up. */
 export async function buildSearchTerms({ pool, schema }) {

@@ -33,13 +33,18 @@ function draw(osm) {
     ...cycleway(at(3, 3), at(3, 9)),
     role: 'excursion',
   });
-  route({ name: 'Dachroute' }, { type: 'relation', ref: route({}, cycleway(at(4, 0), at(4, 4))) });
+  route(
+    { name: 'Dachroute' },
+    { type: 'relation', ref: route({ ref: 'Etappe 1' }, cycleway(at(4, 0), at(4, 4))) },
+  );
   route(
     { name: 'Tunnelweg' },
     cycleway(at(5, 0), at(6, 0)),
     cycleway(at(6, 0), at(8, 0), { tunnel: 'yes' }),
     cycleway(at(8, 0), at(9, 0)),
   );
+
+  route({ ref: 'KU 12' }, cycleway(at(9, 5), at(9, 9)));
 
   const notATour = cycleway(at(5, 5), at(5, 9));
   route({ name: 'Knotenweg', 'network:type': 'node_network' }, notATour);
@@ -94,14 +99,21 @@ describe('buildSignpostedRoutes', () => {
     expect(tour('Dachroute').lengthKm).toBeCloseTo(4, 1);
   });
 
+  it('calls a route without a name by its number', () => {
+    expect(tours.map(each => each.name)).toContain('KU 12');
+  });
+
   it('does not climb the hill over a tunnel', () => {
     expect(tour('Tunnelweg').ascentM).toBe(0);
   });
 
-  it.each(['Knotenweg', 'Alter Knotenweg', 'Geplanter Weg', 'Radverkehrsnetz Testland'])(
-    'makes no tour of "%s"',
-    name => {
-      expect(tour(name)).toBeUndefined();
-    },
-  );
+  it.each([
+    'Etappe 1',
+    'Knotenweg',
+    'Alter Knotenweg',
+    'Geplanter Weg',
+    'Radverkehrsnetz Testland',
+  ])('makes no tour of "%s"', name => {
+    expect(tour(name)).toBeUndefined();
+  });
 });

@@ -5,22 +5,28 @@ const MAX_PASSED_TOWNS = 3;
 
 const REGION_BOX = 'ST_Transform(ST_MakeEnvelope($1, $2, $3, $4, 4326), 3857)';
 
+// A route's number stands in for its name. Some mappers repeat the network there, which names nothing.
+const TITLE = `coalesce(name, tags->>'name:de', tags->>'name:en', nullif(ref, tags->>'network'))`;
+
 /**
- * The named routes that touch a box, as `{id, name, network, relationIds}`. A long route is often mapped
+ * The routes that touch a box, as `{id, name, network, relationIds}`. A long route is often mapped
  * as several relations of one name; a local name, such as "Rundweg", is no sign of that.
  */
 export async function readRoutes(pool, bbox) {
   const { rows } = await pool.query(
-    `WITH RECURSIVE parts AS (
-       SELECT relation_id AS route_id, name, network, relation_id FROM geo.routes
-       WHERE name IS NOT NULL AND NOT is_junction_link AND tags->>'type' IS DISTINCT FROM 'network'
-       UNION
-       SELECT parts.route_id, parts.name, parts.network, child.relation_id
-       FROM parts
-       JOIN geo.routes AS parent USING (relation_id)
+    `WITH RECURSIVE stages AS (
+       SELECT parent.relation_id AS parent_id, parent.name AS parent_name, stage.relation_id AS stage_id
+       FROM geo.routes AS parent
        CROSS JOIN jsonb_to_recordset(parent.members) AS member (type text, ref bigint)
-       JOIN geo.routes AS child ON member.type = 'r' AND child.relation_id = member.ref
-       WHERE child.name IS NULL
+       JOIN geo.routes AS stage ON member.type = 'r' AND stage.relation_id = member.ref
+       WHERE stage.name IS NULL
+     ),
+     parts AS (
+       SELECT relation_id AS route_id, ${TITLE} AS name, network, relation_id FROM geo.routes
+       WHERE ${TITLE} IS NOT NULL AND NOT is_junction_link AND tags->>'type' IS DISTINCT FROM 'network'
+         AND relation_id NOT IN (SELECT stage_id FROM stages WHERE parent_name IS NOT NULL)
+       UNION
+       SELECT route_id, name, network, stage_id FROM parts JOIN stages ON parent_id = relation_id
      )
      SELECT min(route_id) AS id, name, min(network) AS network,
        array_agg(DISTINCT relation_id ORDER BY relation_id) AS "relationIds"

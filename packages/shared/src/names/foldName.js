@@ -12,12 +12,13 @@ function foldLetters(text) {
     .trim();
 }
 
+// The Dutch words become the German ones, since they share their abbreviations.
 function spellOut(words) {
   return words
-    .replace(/\bst\b/g, 'sankt')
+    .replace(/\b(st|sint)\b/g, 'sankt')
     .replace(/\bhbf\b/g, 'hauptbahnhof')
     .replace(/\bbh?f\b/g, 'bahnhof')
-    .replace(/ ?str(asse)?\b/g, 'strasse');
+    .replace(/ ?str(asse|aat?)?\b/g, 'strasse');
 }
 
 /**

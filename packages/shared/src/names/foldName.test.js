@@ -11,6 +11,8 @@ describe('foldName', () => {
     ['St.-Mang-Platz', 'Sankt Mang Platz'],
     ['Hauptstr.', 'Hauptstraße'],
     ['Kemptener Str', 'Kemptenerstrasse'],
+    ['St. Josephlaan', 'Sint Josephlaan'],
+    ['Voorstr.', 'Voorstraat'],
     ['Augsburg Hbf', 'Augsburg Hauptbahnhof'],
     ['’s-Hertogenbosch', 's Hertogenbosch'],
     ['Sønderborg', 'Soenderborg'],

@@ -1,6 +1,6 @@
 import { foldQuery, withoutSpaces } from '@radblatt/shared/names/foldName.js';
 import { createNameMatcher, MIN_LETTERS_FOR_TYPO } from '@radblatt/shared/names/matchName.js';
-import { townTerms } from '../publishing/places/searchTerms.js';
+import { townTerms } from './searchTerms.js';
 
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 // This many letters tell names apart well enough to fetch the candidates.
