@@ -22,12 +22,11 @@ export function buildGraph(collected, onProgress = () => {}) {
 
   levelSpans(network);
   const arcCosts = priceArcs(network);
-  const isCutOff = findIslands(network, arcCosts);
 
   return {
     wayTypes,
     points,
-    edges: { ...edges, isCutOff },
+    edges: { ...edges, ...findIslands(network, arcCosts) },
     arcs: { cost: arcCosts },
     edgeIndex: { bytes: buildEdgeIndex(network) },
     ...contractGraph(network, arcCosts, onProgress),

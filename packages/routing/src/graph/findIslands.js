@@ -1,12 +1,16 @@
 // A *group* is a set of junctions that can all be reached from one another. A small group beside
-// a much larger one is an *island*: a yard behind a gate, or a path that nobody joined up.
+// a much larger one is an *island*, be it in a lake or behind an airfield's fence. The smallest
+// are *scraps*: a yard behind a gate, or a path that nobody joined up.
 import { forEachExit, IMPASSABLE, reverseOf, targetOf } from './arcs.js';
 
-const MAX_ISLAND_M = 5000;
-const MAX_SHARE_OF_LARGEST_GROUP = 0.5;
+const ISLAND = { maxM: 200_000, maxShareOfLargest: 0.1 };
+const SCRAP = { maxM: 5000, maxShareOfLargest: 0.5 };
 const NO_GROUP = -1;
 
-/** For each edge, 1 if it lies on an island or leads one way from one group to another. */
+/**
+ * Two flags for each edge: `isCutOff` on any island, and `isScrap`. An edge that leads one way from
+ * one group to another counts as a scrap.
+ */
 export function findIslands(network, arcCosts) {
   const { edges } = network;
   const groupOf = findGroups(network, arcCosts);
@@ -19,13 +23,16 @@ export function findIslands(network, arcCosts) {
     if (group !== NO_GROUP) groupLengthsM[group] += edges.lengthM[edge];
   });
   const largestM = groupLengthsM.reduce((one, other) => Math.max(one, other), 0);
-  const maxIslandM = Math.min(MAX_ISLAND_M, largestM * MAX_SHARE_OF_LARGEST_GROUP);
+  const isAsSmallAs = (group, { maxM, maxShareOfLargest }) =>
+    groupLengthsM[group] < Math.min(maxM, largestM * maxShareOfLargest);
 
+  const isScrap = new Uint8Array(groupOfEdge.length);
   const isCutOff = new Uint8Array(groupOfEdge.length);
   groupOfEdge.forEach((group, edge) => {
-    isCutOff[edge] = group === NO_GROUP || groupLengthsM[group] < maxIslandM;
+    isScrap[edge] = group === NO_GROUP || isAsSmallAs(group, SCRAP);
+    isCutOff[edge] = isScrap[edge] || isAsSmallAs(group, ISLAND);
   });
-  return isCutOff;
+  return { isCutOff, isScrap };
 }
 
 /** Kosaraju's strongly connected components. A group goes by one of its junctions. */

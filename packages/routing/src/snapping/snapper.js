@@ -26,6 +26,7 @@ export function createSnapper(graph) {
 
   const isInTheOpen = edge => !wayTypeOf(edge).isTunnel && wayTypeOf(edge).kind !== 'ferry';
   const isInNetwork = edge => isInTheOpen(edge) && !edges.isCutOff[edge];
+  const leadsSomewhere = edge => isInTheOpen(edge) && !edges.isScrap[edge];
 
   function findBestWithin(position, radiusM, isUsable) {
     let best = null;
@@ -47,7 +48,10 @@ export function createSnapper(graph) {
 
   return function snap(position) {
     // An island that lies far from everything else is a real one, and has rides of its own.
-    const best = findBest(position, isInNetwork) ?? findBest(position, isInTheOpen);
+    const best =
+      findBest(position, isInNetwork) ??
+      findBest(position, leadsSomewhere) ??
+      findBest(position, isInTheOpen);
     if (!best) return null;
 
     const { edge, spot } = best;

@@ -27,6 +27,19 @@ it('passes over a scrap of way that is cut off', () => {
   expect(snapBesideRoad([500, 100], way('450,100 550,100'))).toEqual([500, 0]);
 });
 
+it('passes over closed grounds with many kilometres of their own ways', () => {
+  const country = way('2000,0 2000,-300000');
+  const airfield = way('500,100 500,9000 600,9000 600,100');
+  expect(snapBesideRoad([500, 90], country, airfield)).toEqual([500, 0]);
+});
+
+it('passes over a scrap of way on a real island too', () => {
+  const country = way('2000,0 2000,-300000');
+  const islandRoad = way('0,3000 9000,3000');
+  const scrap = way('450,3100 550,3100');
+  expect(snapBesideRoad([500, 3100], country, islandRoad, scrap)).toEqual([500, 3000]);
+});
+
 it('passes over a one-way road that there is no way back from', () => {
   const slipRoad = way('1000,0 1000,100 1200,100', { kind: 'primary', oneway: 1 });
   expect(snapBesideRoad([1150, 100], slipRoad)).toEqual([1150, 0]);
