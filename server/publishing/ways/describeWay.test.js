@@ -11,6 +11,7 @@ describe('kind', () => {
     ['highway=service service=parking_aisle', 'driveway'],
     ['highway=path bicycle=designated foot=designated', 'cycleway'],
     ['highway=path foot=designated', 'footway'],
+    ['highway=residential construction=minor', 'residential'],
     ['man_made=pier', 'footway'],
     ['route=ferry', 'ferry'],
   ])('of %s is %s', (tags, kind) => {
@@ -20,6 +21,8 @@ describe('kind', () => {
   it.each([
     'highway=construction construction=cycleway',
     'highway=proposed bicycle=designated',
+    'highway=residential construction=yes',
+    'highway=cycleway proposed=yes',
     'route=ferry disused=yes',
   ])('%s is no way at all', tags => {
     expect(meaningOf(tags)).toBeNull();
@@ -78,6 +81,9 @@ describe('the direction for bicycles', () => {
     ['oneway=yes oneway:bicycle=no', 0],
     ['oneway:bicycle=yes', 1],
     ['bicycle:forward=no', -1],
+    ['vehicle:backward=no', 1],
+    ['vehicle:backward=no bicycle:backward=yes', 0],
+    ['vehicle:backward=no bicycle=yes', 0],
     ['oneway=yes cycleway=opposite', 0],
     ['oneway=yes cycleway:left=opposite_lane', 0],
     ['oneway=yes cycleway:left=lane cycleway:left:oneway=-1', 0],
@@ -101,6 +107,8 @@ describe('surface', () => {
     ['highway=track surface=gravel;grass', 'rough'],
     ['highway=track surface=unpaved', 'unknown'],
     ['highway=cycleway surface=unpaved', 'firm'],
+    ['highway=cycleway surface=soil', 'rough'],
+    ['highway=cycleway surface=Schotter', 'unknown'],
     ['highway=residential surface=cobblestone', 'rough'],
   ])('of %s is %s', (tags, surface) => {
     expect(meaningOf(tags).surface).toBe(surface);
@@ -112,6 +120,7 @@ describe('traffic', () => {
     ['highway=cycleway', 'none'],
     ['highway=unclassified motor_vehicle=agricultural', 'none'],
     ['highway=unclassified maxspeed=100', 'light'],
+    ['highway=unclassified maxspeed=100 oneway=yes', 'moderate'],
     ['highway=unclassified ref=OA12', 'moderate'],
     ['highway=tertiary', 'moderate'],
     ['highway=tertiary maxspeed=DE:zone30', 'light'],

@@ -8,6 +8,11 @@ const DIRECTIONS = new Map([
 ]);
 const CYCLEWAY_KEYS = ['cycleway', 'cycleway:left', 'cycleway:right', 'cycleway:both'];
 
+function isClosedTowards(direction, tags) {
+  const vehicleAccess = tags.bicycle ? undefined : tags[`vehicle:${direction}`];
+  return (tags[`bicycle:${direction}`] ?? vehicleAccess) === 'no';
+}
+
 function hasContraflow(tags, carDirection) {
   return CYCLEWAY_KEYS.some(key => {
     if (tags[key] === 'no' || tags[key] === 'separate') return false;
@@ -20,8 +25,8 @@ function hasContraflow(tags, carDirection) {
 export function bicycleOneway(tags) {
   const ownDirection = DIRECTIONS.get(tags['oneway:bicycle']);
   if (ownDirection !== undefined) return ownDirection;
-  if (tags['bicycle:backward'] === 'no') return 1;
-  if (tags['bicycle:forward'] === 'no') return -1;
+  if (isClosedTowards('backward', tags)) return 1;
+  if (isClosedTowards('forward', tags)) return -1;
 
   const isRoundabout = tags.junction === 'roundabout' || tags.junction === 'circular';
   const carDirection = DIRECTIONS.get(tags.oneway) ?? (isRoundabout ? 1 : 0);

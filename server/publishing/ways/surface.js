@@ -7,11 +7,14 @@ const SURFACES = {
     'ground',
     'dirt',
     'earth',
+    'soil',
+    'clay',
     'grass',
     'grass_paver',
     'sand',
     'mud',
     'rock',
+    'stepping_stones',
     'woodchips',
     'sett',
     'cobblestone',
@@ -26,6 +29,12 @@ const SMOOTHNESS = {
 };
 const KINDS_WITHOUT_USUAL_SURFACE = ['track', 'path', 'bridleway', 'ferry'];
 
+/** The surface of a way whose tags name none that is listed here. */
+function guessSurface(kind, materials) {
+  const isOddMaterial = materials.some(material => material !== 'unpaved');
+  return isOddMaterial || KINDS_WITHOUT_USUAL_SURFACE.includes(kind) ? 'unknown' : 'paved';
+}
+
 /** 'paved', 'firm', 'rough' or 'unknown': the worst that any of the way's tags says. */
 export function waySurface(kind, tags) {
   // Mappers write "gravel;grass" and "concrete:plates".
@@ -36,7 +45,7 @@ export function waySurface(kind, tags) {
       TRACK_TYPES[surface].includes(tags.tracktype) ||
       SMOOTHNESS[surface].includes(tags.smoothness),
   );
-  const surface = tagged ?? (KINDS_WITHOUT_USUAL_SURFACE.includes(kind) ? 'unknown' : 'paved');
+  const surface = tagged ?? guessSurface(kind, materials);
   // "Unpaved" covers anything from fine gravel to mud, so it only rules paving out.
   return surface === 'paved' && materials.includes('unpaved') ? 'firm' : surface;
 }

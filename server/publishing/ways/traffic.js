@@ -27,7 +27,8 @@ export function wayTraffic(kind, tags) {
   if (limitKmh <= CALMED_KMH) return CALMER[traffic];
 
   // The rural limit holds on the smallest lane too, so speed alone says little.
-  const isFastRoad = limitKmh >= FAST_KMH && Number(tags.lanes) > 1;
+  const isBuiltForSpeed = Number(tags.lanes) > 1 || ['yes', '-1'].includes(tags.oneway);
+  const isFastRoad = limitKmh >= FAST_KMH && isBuiltForSpeed;
   const isNumberedLane = kind === 'unclassified' && tags.ref !== undefined;
   return isFastRoad || isNumberedLane || Number(tags.lanes) >= MANY_LANES
     ? BUSIER[traffic]

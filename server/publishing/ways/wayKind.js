@@ -16,6 +16,7 @@ const KINDS = new Set([
   'bridleway',
   'steps',
 ]);
+const NOT_IN_USE_KEYS = ['proposed', 'construction', 'disused', 'abandoned'];
 const SIGNED = new Set(['designated', 'official']);
 const DRIVEWAYS = new Set(['driveway', 'parking_aisle', 'drive-through']);
 
@@ -27,7 +28,7 @@ function pathKind(tags) {
 
 /** The class of a way, or null for one that is not there to use: planned, disused or a platform. */
 export function wayKind(tags) {
-  if (tags.disused === 'yes' || tags.abandoned === 'yes') return null;
+  if (NOT_IN_USE_KEYS.some(key => tags[key] === 'yes')) return null;
   if (tags.route === 'ferry') return 'ferry';
   if (tags.man_made === 'pier' && !tags.highway) return 'footway';
   if (tags.highway === 'path') return pathKind(tags);
