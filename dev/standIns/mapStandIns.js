@@ -1,10 +1,10 @@
 // Plays react-native-maps in Jest. It draws nothing: it keeps a camera and a list of what is
 // mounted, and reports touches as the platform does.
-import { toBbox, toCoordinate, toPosition } from '@radblatt/app/src/components/map/coordinates.js';
-import { regionShowing, viewOf } from '@radblatt/app/src/components/map/viewport.js';
-import { bboxCentre } from '@radblatt/shared/geo/bbox.js';
+import { toCoordinate, toPosition } from '@radblatt/app/src/components/map/coordinates.js';
+import { regionAround, viewOf } from '@radblatt/app/src/components/map/viewport.js';
 import { useEffect, useImperativeHandle, useLayoutEffect, useState } from 'react';
 import { Dimensions, View } from 'react-native';
+import { becomeReady } from './map/becomeReady.js';
 import { describeFeatures, MountedMapContext, useFeature } from './map/mountedFeatures.js';
 import { pressMarker, touchAt } from './map/touches.js';
 
@@ -21,17 +21,24 @@ function createCamera(os, map) {
       height: size.width * sin + size.height * cos,
     };
     const target = { position: state.centre, zoom: state.zoom };
-    return map.props.onRegionChangeComplete(regionShowing(target, turnedSize));
+    return map.props.onRegionChangeComplete(regionAround(target, turnedSize));
   }
+
+  const setCamera = ({ center, heading = state.heading, zoom }) =>
+    moveTo({
+      centre: center ? toPosition(center) : state.centre,
+      heading,
+      ...(os === 'android' && zoom && { zoom }),
+    });
 
   return {
     moveTo,
     read: () => state,
     handle: {
+      setCamera,
+      animateCamera: setCamera,
       animateToRegion: region =>
-        moveTo({ centre: bboxCentre(toBbox(region)), zoom: viewOf(region, size).zoom, heading: 0 }),
-      animateCamera: ({ center, heading = state.heading }) =>
-        moveTo({ centre: center ? toPosition(center) : state.centre, heading }),
+        moveTo({ centre: toPosition(region), zoom: viewOf(region, size).zoom, heading: 0 }),
       getCamera: async () => ({
         center: toCoordinate(state.centre),
         heading: state.heading,
@@ -41,11 +48,11 @@ function createCamera(os, map) {
   };
 }
 
-const featureOfKind = kind =>
+const featureOfKind = (kind, { isLabelled = false } = {}) =>
   function Feature(props) {
     useFeature(kind, props);
     return (
-      <View testID={props.testID} aria-label={props.accessibilityLabel}>
+      <View testID={props.testID} aria-label={isLabelled ? props.accessibilityLabel : undefined}>
         {props.children}
       </View>
     );
@@ -66,8 +73,7 @@ export function createMapStandIns({ os }) {
     useImperativeHandle(ref, () => map.camera.handle, [map]);
     useEffect(() => {
       mountedMaps.push(map);
-      map.camera.handle.animateToRegion(map.props.initialRegion);
-      map.props.onMapReady();
+      becomeReady(map.camera.handle, map.props);
       return () => mountedMaps.splice(mountedMaps.indexOf(map), 1);
     }, [map]);
 
@@ -89,7 +95,7 @@ export function createMapStandIns({ os }) {
       maps: {
         MapView,
         Circle: featureOfKind('circle'),
-        Marker: featureOfKind('pin'),
+        Marker: featureOfKind('pin', { isLabelled: os === 'android' }),
         Polyline: featureOfKind('line'),
         UrlTile: featureOfKind('tiles'),
       },

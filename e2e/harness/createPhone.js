@@ -52,7 +52,7 @@ function createMapGestures(page, controls) {
 
     async dragPin(label, position) {
       const { x, y } = await pointOf(position);
-      await page.getByTestId('map').getByLabel(label, { exact: true }).hover();
+      await page.getByTestId('map').getByRole('button', { name: label, exact: true }).hover();
       await page.mouse.down();
       await page.mouse.move(x, y, { steps: 3 });
       await page.mouse.up();

@@ -4,7 +4,7 @@ export const legColors = {
   routed: colors.accent,
   kept: colors.accent,
   straight: colors.accent,
-  routing: colors.restingTab,
+  routing: colors.resting,
   unrouted: colors.dangerText,
 };
 

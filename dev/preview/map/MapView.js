@@ -4,6 +4,7 @@ import OpenLayersMap from 'ol/Map.js';
 import { toLonLat } from 'ol/proj.js';
 import View from 'ol/View.js';
 import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { becomeReady } from '../../standIns/map/becomeReady.js';
 import { MountedMapContext } from '../../standIns/map/mountedFeatures.js';
 import { touchAt } from '../../standIns/map/touches.js';
 import { createNativeCamera, readRegion } from './nativeCamera.js';
@@ -75,10 +76,12 @@ export function MapView({ ref, ...props }) {
   useImperativeHandle(ref, () => map.camera, [map]);
   useLayoutEffect(() => void Object.assign(map, { props }));
   useLayoutEffect(() => {
+    map.canvas.getView().padding = [0, 0, props.mapPadding.bottom, 0];
+  }, [map, props.mapPadding.bottom]);
+  useLayoutEffect(() => {
     mountedMaps.push(map);
     map.canvas.setTarget(element.current);
-    map.camera.animateToRegion(map.props.initialRegion, 0);
-    map.props.onMapReady();
+    becomeReady(map.camera, map.props);
     return () => {
       mountedMaps.splice(mountedMaps.indexOf(map), 1);
       map.canvas.setTarget(undefined);

@@ -8,7 +8,11 @@ import { pressMarker, touchAt } from '../../standIns/map/touches.js';
 const DRAG_FROM_PX = 6;
 
 const createOverlay = () =>
-  new Overlay({ element: document.createElement('div'), positioning: 'center-center' });
+  new Overlay({
+    element: document.createElement('div'),
+    positioning: 'center-center',
+    insertFirst: false,
+  });
 
 /** On a phone a drag starts with a long press. With a mouse it starts at once. */
 export function Marker(props) {

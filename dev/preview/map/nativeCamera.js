@@ -1,9 +1,9 @@
 import {
-  toBbox,
   toCoordinate,
   toPosition,
   toRegion,
 } from '@radblatt/app/src/components/map/coordinates.js';
+import { viewOf } from '@radblatt/app/src/components/map/viewport.js';
 import { linear } from 'ol/easing.js';
 import { fromLonLat, toLonLat, transformExtent } from 'ol/proj.js';
 
@@ -15,7 +15,7 @@ export function readCamera(canvas) {
   const view = canvas.getView();
   return {
     centre: toLonLat(view.getCenter()),
-    zoom: view.getZoom(),
+    zoom: Number(view.getZoom().toFixed(6)),
     heading: (((-view.getRotation() * DEGREES_PER_RADIAN) % 360) + 360) % 360,
   };
 }
@@ -27,22 +27,24 @@ export const readRegion = canvas =>
 export function createNativeCamera(canvas) {
   const view = canvas.getView();
 
-  return {
-    animateToRegion(region, duration) {
-      canvas.updateSize();
-      view.cancelAnimations();
-      view.setRotation(0);
-      view.fit(transformExtent(toBbox(region), DEGREES, MERCATOR), { duration });
-    },
+  function animateCamera({ center, zoom, heading }, { duration }) {
+    view.cancelAnimations();
+    view.animate({
+      center: center && fromLonLat(toPosition(center)),
+      zoom,
+      rotation: heading === undefined ? undefined : -heading / DEGREES_PER_RADIAN,
+      easing: linear,
+      duration,
+    });
+  }
 
-    animateCamera({ center, heading }, { duration }) {
-      view.cancelAnimations();
-      view.animate({
-        center: center && fromLonLat(toPosition(center)),
-        rotation: heading === undefined ? undefined : -heading / DEGREES_PER_RADIAN,
-        easing: linear,
-        duration,
-      });
+  return {
+    animateCamera,
+    setCamera: camera => animateCamera(camera, { duration: 0 }),
+
+    animateToRegion(region, duration) {
+      const { zoom } = viewOf(region, canvas.getViewport().getBoundingClientRect());
+      animateCamera({ center: region, zoom, heading: 0 }, { duration });
     },
 
     async getCamera() {

@@ -1,6 +1,6 @@
 import { useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStartView } from '../../data/map/useStartView.js';
 import { mapColors } from '../../theme/mapColors.js';
 import { usePanelOverlap } from '../MapWithPanel.js';
@@ -14,8 +14,8 @@ import { useCamera } from './useCamera.js';
 
 /**
  * The map, with its tiles, scale bar and attribution. Its children are lines, pins and circles.
- * `overlay` is ordinary views that lie over it and may use its hooks. `padding` is what the screen
- * covers of it; the foot that a MapWithPanel hides is counted without being named.
+ * `overlay` is ordinary views that lie over it and may use its hooks. A fitted box keeps clear of
+ * `padding`, which is what the screen's own controls cover.
  */
 export function CycleMap({
   ref,
@@ -32,11 +32,13 @@ export function CycleMap({
   const { t } = useTranslation();
   const { MapView, viewProps } = useMaps();
   const startView = useStartView();
-  const hiddenFootDp = Math.max(usePanelOverlap(), padding?.bottom ?? 0);
+  const hiddenFootDp = usePanelOverlap();
+  const [frame, setFrame] = useState(useWindowDimensions());
   const [taps] = useState(createTapRouter);
-  const { camera, view, handleLayout, nativeMapProps } = useCamera({
+  const { camera, view, nativeMapProps } = useCamera({
     initialView: initialView ?? startView,
-    padding: { ...padding, bottom: hiddenFootDp },
+    size: { width: frame.width, height: frame.height - hiddenFootDp },
+    padding,
     onPan,
     onViewChange,
   });
@@ -44,6 +46,11 @@ export function CycleMap({
 
   // Apple's map may ignore the camera's heading unless the rotate gesture is on too.
   const canTurn = isTurnable || view.heading !== 0;
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    const isOnScreen = layout.width > 0 && layout.height > 0;
+    if (isOnScreen) setFrame(layout);
+  }
 
   const handlePress = ({ nativeEvent }) =>
     taps.route(toPosition(nativeEvent.coordinate), view.metresPerDp, onPress);
@@ -60,6 +67,7 @@ export function CycleMap({
               testID="map"
               accessibilityLabel={t('map.label')}
               style={StyleSheet.absoluteFill}
+              mapPadding={{ top: 0, right: 0, bottom: hiddenFootDp, left: 0 }}
               userInterfaceStyle="light"
               rotateEnabled={canTurn}
               pitchEnabled={false}

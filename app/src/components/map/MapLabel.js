@@ -4,7 +4,7 @@ import { mapColors } from '../../theme/mapColors.js';
 
 const CHARACTER_DP = 8.5;
 const MARGINS_DP = 20;
-const MAX_WIDTH_DP = 240;
+const MAX_WIDTH_DP = 320;
 
 /** Room enough for a label in a pin, whose size must be known before it is drawn. */
 export const mapLabelSize = text => ({

@@ -33,7 +33,7 @@ export function MapPin({
 
   const handleDragEnd = ({ nativeEvent }) => onDragEnd(toPosition(nativeEvent.coordinate));
 
-  // Google Maps reads `anchor`, and Apple Maps reads `centerOffset`.
+  // Google Maps reads `anchor`. Apple Maps reads `centerOffset`, and the label of the inner view.
   return (
     <Marker
       key={drawsPinsAsBitmaps ? redrawKey : undefined}
@@ -48,7 +48,11 @@ export function MapPin({
       draggable={Boolean(onDragEnd)}
       onDragEnd={onDragEnd && handleDragEnd}
     >
-      <View collapsable={false} style={[styles.content, size]}>
+      <View
+        {...(!drawsPinsAsBitmaps && { accessible: true, 'aria-label': label })}
+        collapsable={false}
+        style={[styles.content, size]}
+      >
         {children}
       </View>
     </Marker>

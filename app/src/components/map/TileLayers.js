@@ -12,8 +12,6 @@ import { LEVELS } from './levels.js';
 import { MapStackContext, useMaps } from './mapContext.js';
 import { useLayers } from './useLayers.js';
 
-const ON_TOP_OPACITY = 0.85;
-
 /**
  * The tiles, under the lines that are its children. Apple's map ignores zIndex and puts whatever
  * mounts last on top. There, each key names what lies beneath, so it mounts anew when that changes.
@@ -52,12 +50,7 @@ export function TileLayers({ children }) {
         />
       ))}
       {openMap === 'onTop' && (
-        <UrlTile
-          key={aboveCycleMap}
-          {...openMapProps}
-          opacity={ON_TOP_OPACITY}
-          zIndex={LEVELS.openMapOnTop}
-        />
+        <UrlTile key={aboveCycleMap} {...openMapProps} zIndex={LEVELS.openMapOnTop} />
       )}
       <MapStackContext value={aboveCycleMap}>{children}</MapStackContext>
     </>

@@ -1,65 +1,62 @@
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { toCoordinate } from './coordinates.js';
-import { regionShowing, viewOf } from './viewport.js';
+import { useMaps } from './mapContext.js';
+import { BY_CAMERA, BY_REGION } from './steering.js';
+import { frameTarget, regionAround, viewOf } from './viewport.js';
 
 const MOVE_MS = 400;
 const MIN_FOLLOW_ZOOM = 11.5;
-// A map that follows the rider never comes to rest, so its view is also read while it moves.
+// A map that follows the rider may never come to rest, so its view is also read while it moves.
 const READ_WHILE_MOVING_MS = 500;
+
+function createCamera({ steering, nativeMap, latest, framedTarget }) {
+  /** Goes to `{bbox}` or `{position, zoom}`, with north up. */
+  function show(target, { durationMs = MOVE_MS } = {}) {
+    const { size, padding } = latest.current;
+    framedTarget.current = target;
+    steering.move(nativeMap.current, frameTarget(target, size, padding), size, durationMs);
+  }
+
+  /** Changes the centre, the heading or both, and keeps any zoom that a rider can steer by. */
+  function follow({ position, heading }, { durationMs = MOVE_MS } = {}) {
+    if (position && latest.current.zoom < MIN_FOLLOW_ZOOM) show({ position }, { durationMs: 0 });
+    framedTarget.current = null;
+    const change = {
+      ...(position && { center: toCoordinate(position) }),
+      ...(Number.isFinite(heading) && { heading }),
+    };
+    nativeMap.current.animateCamera(change, { duration: durationMs });
+  }
+
+  function keepFramed() {
+    if (framedTarget.current) show(framedTarget.current, { durationMs: 0 });
+  }
+
+  return { camera: { show, follow }, keepFramed };
+}
 
 /**
  * Steers a native map and tracks what it shows. What was shown last stays framed when the map
  * becomes ready or changes size, until the rider or follow mode moves the map.
  */
-export function useCamera({ initialView, padding, onPan, onViewChange }) {
-  const windowSize = useWindowDimensions();
-  const [initialRegion] = useState(() => regionShowing(initialView, windowSize, padding));
-  const [view, setView] = useState(() => viewOf(initialRegion, windowSize));
+export function useCamera({ initialView, size, padding, onPan, onViewChange }) {
+  const steering = useMaps().hasZoomLevels ? BY_CAMERA : BY_REGION;
+  const [start] = useState(() => frameTarget(initialView, size, padding));
+  const [initialProps] = useState(() => steering.initialProps(start, size));
+  const [view, setView] = useState(() => viewOf(regionAround(start, size), size));
   const nativeMap = useRef(null);
-  const size = useRef(windowSize);
-  const currentPadding = useRef(padding);
-  const currentZoom = useRef(view.zoom);
+  const latest = useRef({ size, padding, zoom: view.zoom });
   const framedTarget = useRef(initialView);
   const lastReadAt = useRef(0);
-
-  useLayoutEffect(() => {
-    currentPadding.current = padding;
-    currentZoom.current = view.zoom;
-  });
-
-  const camera = useMemo(
-    () => ({
-      show(target, { durationMs = MOVE_MS } = {}) {
-        framedTarget.current = target;
-        const region = regionShowing(target, size.current, currentPadding.current);
-        nativeMap.current?.animateToRegion(region, durationMs);
-      },
-
-      follow({ position, heading }, { durationMs = MOVE_MS } = {}) {
-        const isTooFarOut = position && currentZoom.current < MIN_FOLLOW_ZOOM;
-        if (isTooFarOut) camera.show({ position }, { durationMs: 0 });
-        framedTarget.current = null;
-        const change = {
-          ...(position && { center: toCoordinate(position) }),
-          ...(Number.isFinite(heading) && { heading }),
-        };
-        nativeMap.current?.animateCamera(change, { duration: durationMs });
-      },
-    }),
-    [],
+  const { camera, keepFramed } = useMemo(
+    () => createCamera({ steering, nativeMap, latest, framedTarget }),
+    [steering],
   );
 
-  function keepTargetFramed() {
-    if (framedTarget.current) camera.show(framedTarget.current, { durationMs: 0 });
-  }
-
-  function handleLayout({ nativeEvent: { layout } }) {
-    const isHidden = layout.width === 0 || layout.height === 0;
-    if (isHidden) return;
-    size.current = layout;
-    keepTargetFramed();
-  }
+  useLayoutEffect(() => {
+    latest.current = { size, padding, zoom: view.zoom };
+  });
+  useEffect(keepFramed, [keepFramed, size.width, size.height]);
 
   function handleGesture() {
     framedTarget.current = null;
@@ -71,7 +68,7 @@ export function useCamera({ initialView, padding, onPan, onViewChange }) {
     // The call fails when the map closes before it answers, and then no view is needed.
     const nativeCamera = await nativeMap.current?.getCamera().catch(() => null);
     if (!nativeCamera || !(region.longitudeDelta > 0)) return;
-    const newView = viewOf(region, size.current, nativeCamera);
+    const newView = viewOf(region, latest.current.size, nativeCamera);
     setView(newView);
     onViewChange?.(newView);
   }
@@ -83,11 +80,10 @@ export function useCamera({ initialView, padding, onPan, onViewChange }) {
   return {
     camera,
     view,
-    handleLayout,
     nativeMapProps: {
+      ...initialProps,
       ref: nativeMap,
-      initialRegion,
-      onMapReady: keepTargetFramed,
+      onMapReady: keepFramed,
       onPanDrag: handleGesture,
       onDoublePress: handleGesture,
       onRegionChange: readViewNowAndThen,

@@ -15,35 +15,30 @@ export const toDp = (position, zoom) =>
 
 const fromDp = ([x, y], zoom) => tileCorner(x / TILE_DP, y / TILE_DP, zoom);
 
-function fitBbox([west, south, east, north], freeWidth, freeHeight) {
-  const [left, top] = toDp([west, north], 0);
-  const [right, bottom] = toDp([east, south], 0);
-  const within = freeDp => Math.max(freeDp - 2 * FIT_MARGIN_DP, FIT_MARGIN_DP);
-  const scale = Math.min(within(freeWidth) / (right - left), within(freeHeight) / (bottom - top));
-  return {
-    position: fromDp([(left + right) / 2, (top + bottom) / 2], 0),
-    zoom: Math.max(MIN_ZOOM, Math.min(MAX_FIT_ZOOM, Math.log2(scale))),
-  };
+function fitBbox([west, south, east, north], size, { top = 0, right = 0, bottom = 0, left = 0 }) {
+  const [minX, minY] = toDp([west, north], 0);
+  const [maxX, maxY] = toDp([east, south], 0);
+  const lessMargins = freeDp => Math.max(freeDp - 2 * FIT_MARGIN_DP, FIT_MARGIN_DP);
+  const scale = Math.min(
+    lessMargins(size.width - left - right) / (maxX - minX),
+    lessMargins(size.height - top - bottom) / (maxY - minY),
+  );
+  const zoom = Math.max(MIN_ZOOM, Math.min(MAX_FIT_ZOOM, Math.log2(scale)));
+  const [x, y] = [(minX + maxX) / 2, (minY + maxY) / 2].map(dp => dp * 2 ** zoom);
+  return { position: fromDp([x + (right - left) / 2, y + (bottom - top) / 2], zoom), zoom };
 }
 
-/**
- * The region that a map of this size must show, so that the target, `{bbox}` or
- * `{position, zoom}`, lies in the middle of what the padding leaves free.
- */
-export function regionShowing(target, { width, height }, padding = {}) {
-  const { top = 0, right = 0, bottom = 0, left = 0 } = padding;
-  const freeWidth = width - left - right;
-  const freeHeight = height - top - bottom;
-  const { position, zoom = CYCLE_MAP_NATIVE_ZOOM } = target.bbox
-    ? fitBbox(target.bbox, freeWidth, freeHeight)
-    : target;
+/** The `{position, zoom}` that shows a target. A `{bbox}` is fitted inside the padding. */
+export function frameTarget({ bbox, position, zoom = CYCLE_MAP_NATIVE_ZOOM }, size, padding = {}) {
+  return bbox ? fitBbox(bbox, size, padding) : { position, zoom };
+}
 
+/** The region that a map of this size shows with north up. */
+export function regionAround({ position, zoom }, { width, height }) {
   const [x, y] = toDp(position, zoom);
-  const leftEdge = x - left - freeWidth / 2;
-  const topEdge = y - top - freeHeight / 2;
   return toRegion([
-    ...fromDp([leftEdge, topEdge + height], zoom),
-    ...fromDp([leftEdge + width, topEdge], zoom),
+    ...fromDp([x - width / 2, y + height / 2], zoom),
+    ...fromDp([x + width / 2, y - height / 2], zoom),
   ]);
 }
 
@@ -51,15 +46,15 @@ export function regionShowing(target, { width, height }, padding = {}) {
 function zoomOfRegion(region, { width, height }, heading) {
   const turn = heading * RADIANS_PER_DEGREE;
   const regionWidthDp = Math.abs(width * Math.cos(turn)) + Math.abs(height * Math.sin(turn));
-  return Math.log2((360 * regionWidthDp) / (TILE_DP * region.longitudeDelta));
+  const zoom = Math.log2((360 * regionWidthDp) / (TILE_DP * region.longitudeDelta));
+  // Without rounding, a map sent to a threshold zoom can arrive just under it.
+  return Math.round(zoom * 1000) / 1000;
 }
 
 /** What the map shows, from what the native map reports. Apple's camera has no zoom. */
 export function viewOf(region, size, camera = {}) {
   const heading = camera.heading ?? 0;
-  const exactZoom = camera.zoom ?? zoomOfRegion(region, size, heading);
-  // Without rounding, a map sent to a threshold zoom can arrive just under it.
-  const zoom = Math.round(exactZoom * 1000) / 1000;
+  const zoom = camera.zoom ?? zoomOfRegion(region, size, heading);
   const centre = toPosition(camera.center ?? region);
   const metresPerDp = (360 * metresPerDegreeLon(centre[1])) / (TILE_DP * 2 ** zoom);
   return { centre, bbox: toBbox(region), zoom, heading, metresPerDp };

@@ -2,7 +2,7 @@
 import { distanceM } from '@radblatt/shared/geo/distance.js';
 import { reverseTrack } from '@radblatt/shared/touring/reverseTrack.js';
 import { cutIntoPlan } from './cutIntoPlan.js';
-import { createLeg, createWaypoint } from './plan.js';
+import { createLeg, createWaypoint, isLoop } from './plan.js';
 
 const newLeg = isStraight => createLeg(isStraight ? 'straight' : 'routing');
 
@@ -21,14 +21,21 @@ export const appendWaypoint =
     legs: waypoints.length === 0 ? [] : [...legs, newLeg(isStraight)],
   });
 
+/** The two ends of a loop lie on each other, and move together. */
 export const moveWaypoint =
-  (index, position) =>
-  ({ waypoints, legs }) => ({
-    waypoints: replaced(waypoints, index, 1, { ...waypoints[index], position, name: null }),
-    legs: legs.map((leg, legIndex) =>
-      legIndex === index - 1 || legIndex === index ? legInPlaceOf(leg) : leg,
-    ),
-  });
+  (movedIndex, position) =>
+  ({ waypoints, legs }) => {
+    const ends = [0, waypoints.length - 1];
+    const moved = isLoop(waypoints) && ends.includes(movedIndex) ? ends : [movedIndex];
+    return {
+      waypoints: waypoints.map((waypoint, index) =>
+        moved.includes(index) ? { ...waypoint, position, name: null } : waypoint,
+      ),
+      legs: legs.map((leg, index) =>
+        moved.includes(index) || moved.includes(index + 1) ? legInPlaceOf(leg) : leg,
+      ),
+    };
+  };
 
 export const removeWaypoint =
   index =>

@@ -31,6 +31,11 @@ test('moving a waypoint renews only the two legs that touch it', () => {
   expect(modesOf(plan)).toEqual(['kept', 'routing', 'routing', 'routed']);
 });
 
+test('a loop stays closed when its start moves', () => {
+  const loop = appendWaypoint({ position: north(0) })(planOf('routed'));
+  expect(positionsOf(moveWaypoint(0, north(9))(loop))).toEqual([north(9), north(1), north(9)]);
+});
+
 test('a straight leg stays straight when its end moves', () => {
   expect(modesOf(moveWaypoint(1, north(9))(planOf('straight')))).toEqual(['straight']);
 });

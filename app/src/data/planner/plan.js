@@ -1,4 +1,7 @@
+import { distanceM } from '@radblatt/shared/geo/distance.js';
 import { nanoid } from '@reduxjs/toolkit';
+
+const LOOP_CLOSED_WITHIN_M = 25;
 
 /**
  * A plan is `{waypoints, legs}`, where leg n joins waypoints n and n + 1. A leg's `mode` is:
@@ -25,6 +28,10 @@ export const createLeg = (mode, { track = null, details = null } = {}) => ({
   details,
   failure: null,
 });
+
+export const isLoop = waypoints =>
+  waypoints.length > 2 &&
+  distanceM(waypoints[0].position, waypoints.at(-1).position) <= LOOP_CLOSED_WITHIN_M;
 
 /** The router snaps to the nearest way. This moves each waypoint onto the line that it found. */
 export function snapWaypoints({ waypoints, legs }) {

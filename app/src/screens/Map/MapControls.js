@@ -3,6 +3,7 @@ import { usePanelOverlap } from '../../components/MapWithPanel.js';
 import { MAP_FOOT_DP } from '../../components/map/MapFoot.js';
 import { useScreenInsets } from '../../components/useScreenInsets.js';
 import { sizes, spacing } from '../../theme/index.js';
+import { mapColors } from '../../theme/mapColors.js';
 
 const MAX_BAR_WIDTH = 420;
 
@@ -16,9 +17,16 @@ export function useControlsPadding() {
 export function MapControls({ bar, notices, buttons, actions }) {
   const insets = useScreenInsets();
   const bottom = usePanelOverlap() + MAP_FOOT_DP;
+  const statusBarFrame = {
+    top: -insets.top,
+    height: insets.top,
+    left: -insets.left,
+    right: -insets.right,
+  };
 
   return (
     <View style={[styles.frame, { ...insets, bottom }]}>
+      <View style={[styles.statusBarBacking, statusBarFrame]} />
       <View style={styles.columns}>
         <View style={styles.wideColumn}>
           {bar && <View style={styles.row}>{bar}</View>}
@@ -35,6 +43,7 @@ const loose = { gap: spacing.sm, pointerEvents: 'box-none' };
 
 const styles = StyleSheet.create({
   frame: { ...loose, position: 'absolute', padding: spacing.md, paddingBottom: spacing.sm },
+  statusBarBacking: { position: 'absolute', backgroundColor: mapColors.statusBarBacking },
   columns: { ...loose, flex: 1, zIndex: 1, flexDirection: 'row', justifyContent: 'space-between' },
   wideColumn: { ...loose, flex: 1, maxWidth: MAX_BAR_WIDTH },
   column: loose,

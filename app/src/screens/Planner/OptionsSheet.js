@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components/Sheet.js';
 import { SwitchRow } from '../../components/SwitchRow.js';
 import { useConfirm } from '../../components/useConfirm.js';
+import { isLoop } from '../../data/planner/plan.js';
 import { usePlan, usePlanActions } from '../../data/planner/usePlanner.js';
 import { Menu } from './Menu.js';
-import { canCloseLoop } from './waypointRoles.js';
 
 export function OptionsSheet({ onClose }) {
   const { t } = useTranslation();
@@ -34,11 +34,12 @@ export function OptionsSheet({ onClose }) {
       title: t('planner.reverse'),
       onPress: actions.reverse,
     },
-    canCloseLoop(waypoints) && {
-      icon: CornerDownLeft,
-      title: t('planner.closeLoop'),
-      onPress: () => actions.add(waypoints[0]),
-    },
+    legs.length > 0 &&
+      !isLoop(waypoints) && {
+        icon: CornerDownLeft,
+        title: t('planner.closeLoop'),
+        onPress: () => actions.add(waypoints[0]),
+      },
     waypoints.length > 0 && { icon: Trash, title: t('planner.discard.action'), onPress: discard },
   ];
 

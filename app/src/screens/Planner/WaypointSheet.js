@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText.js';
 import { Sheet } from '../../components/Sheet.js';
+import { isLoop } from '../../data/planner/plan.js';
 import { usePlan, usePlanActions } from '../../data/planner/usePlanner.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { Menu } from './Menu.js';
@@ -15,8 +16,9 @@ export function WaypointSheet({ index, onClose }) {
   const actions = usePlanActions();
 
   const waypoint = waypoints[index];
+  const endsHere = index === waypoints.length - 1 || (index === 0 && isLoop(waypoints));
   const choices = [
-    index < waypoints.length - 1 && {
+    !endsHere && {
       icon: CornerDownLeft,
       title: t(index === 0 ? 'planner.closeLoop' : 'planner.comeBack'),
       onPress: () => actions.add(waypoint),
@@ -34,7 +36,7 @@ export function WaypointSheet({ index, onClose }) {
       title={waypoint.name ?? roleName(t, index, waypoints)}
       onClose={onClose}
     >
-      <AppText tone="muted">{t('planner.dragHint')}</AppText>
+      <AppText tone="muted">{t('planner.tips.drag')}</AppText>
       <Menu choices={choices} onClose={onClose} />
     </Sheet>
   );
