@@ -16,7 +16,7 @@ const tagElements = tags =>
     .map(([k, v]) => element({ k, v }));
 
 /** Collects nodes, ways and relations, and writes them as an OpenStreetMap XML file. */
-export function createOsmFile() {
+export function createOsmFile({ firstId = 1 } = {}) {
   const nodes = new Map();
   const ways = [];
   const relations = [];
@@ -25,22 +25,24 @@ export function createOsmFile() {
   function node(position, tags = {}) {
     const [lon, lat] = position.map(degrees => degrees.toFixed(7));
     const key = `${lon} ${lat}`;
-    if (!nodes.has(key)) nodes.set(key, { id: nodes.size + 1, lon, lat, tags: {} });
+    if (!nodes.has(key)) nodes.set(key, { id: firstId + nodes.size, lon, lat, tags: {} });
     Object.assign(nodes.get(key).tags, tags);
     return nodes.get(key).id;
   }
 
   function way(positions, tags = {}) {
     const nd = positions.map(position => element({ ref: node(position) }));
-    return ways.push(element({ id: ways.length + 1 }, { nd, tag: tagElements(tags) }));
+    const id = firstId + ways.length;
+    ways.push(element({ id }, { nd, tag: tagElements(tags) }));
+    return id;
   }
 
   /** `members` are `{type: 'node' | 'way' | 'relation', ref, role}`. */
   function relation(members, tags) {
     const member = members.map(({ type, ref, role = '' }) => element({ type, ref, role }));
-    return relations.push(
-      element({ id: relations.length + 1 }, { member, tag: tagElements(tags) }),
-    );
+    const id = firstId + relations.length;
+    relations.push(element({ id }, { member, tag: tagElements(tags) }));
+    return id;
   }
 
   function write(path, { bounds, timestamp = '2026-05-01T00:00:00Z' } = {}) {

@@ -24,10 +24,14 @@ function markAsLand(osm, [west, south, east, north]) {
 /**
  * Writes the inputs of an import into `dir`: what `draw(osm)` adds, the terrain of
  * `heightAt(lon, lat)` and the sea of `seaRings`. With `bounds`, the data covers that whole box.
+ * Extracts that are imported together each need a `firstId` of their own.
  */
-export async function writeOsmSources(dir, { draw, heightAt = () => 500, bounds, seaRings }) {
+export async function writeOsmSources(
+  dir,
+  { draw, heightAt = () => 500, bounds, seaRings, firstId },
+) {
   const file = join(dir, 'extract.osm');
-  const osm = createOsmFile();
+  const osm = createOsmFile({ firstId });
   if (bounds) markAsLand(osm, bounds);
   draw(osm);
   await osm.write(file, { bounds });

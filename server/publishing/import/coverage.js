@@ -21,7 +21,8 @@ const occupiedCells = schema => `
 
 /**
  * Builds `land`, one row with the land that the data covers, in degrees, and returns its box, or
- * null if there is none. It stays within `cutBoxes`, since ways run on past an extract's cut.
+ * null if there is none. It stays within `cutBoxes`, since ways run on past an extract's cut. An
+ * extract whose box is null is taken to be the pieces of land with a way that touches no box.
  */
 export async function findLand({ pool, schema, cutBoxes }) {
   await pool.query(`CREATE TABLE ${schema}.land (geom geometry(MultiPolygon, 4326))`);
@@ -44,15 +45,30 @@ export async function findLand({ pool, schema, cutBoxes }) {
        SELECT ST_Scale(ST_Union(geom), $3::float, $3::float) AS geom
        FROM (TABLE closed UNION ALL TABLE small_holes) AS pieces
      ),
-     cut AS (
+     boxes AS (
        SELECT ST_Union(ST_MakeEnvelope(box[0]::float, box[1]::float, box[2]::float, box[3]::float, 4326)) AS geom
        FROM jsonb_array_elements($4) AS box
-     )
+     ),
+     boxless AS (
+       SELECT piece.geom FROM whole, ST_Dump(whole.geom) AS piece, boxes
+       WHERE $5 AND EXISTS (
+         SELECT FROM ${schema}.ways
+         WHERE ST_Intersects(ways.geom, ST_Transform(piece.geom, 3857))
+           AND ST_Intersects(ways.geom, ST_Transform(boxes.geom, 3857)) IS NOT TRUE
+       )
+     ),
+     cut AS (SELECT ST_Union(geom) AS geom FROM (TABLE boxes UNION ALL TABLE boxless) AS extents)
      INSERT INTO ${schema}.land
      SELECT ST_Multi(ST_CollectionExtract(ST_Intersection(whole.geom, cut.geom, 1e-7), 3))
      FROM whole, cut WHERE ST_Intersects(whole.geom, cut.geom)
      RETURNING ARRAY[ST_XMin(geom), ST_YMin(geom), ST_XMax(geom), ST_YMax(geom)] AS bbox`,
-    [GAP_RADIUS_CELLS, MAX_HOLE_CELLS, 1 / CELLS_PER_DEGREE, JSON.stringify(cutBoxes)],
+    [
+      GAP_RADIUS_CELLS,
+      MAX_HOLE_CELLS,
+      1 / CELLS_PER_DEGREE,
+      JSON.stringify(cutBoxes.filter(Boolean)),
+      cutBoxes.includes(null),
+    ],
   );
   return rows[0]?.bbox ?? null;
 }

@@ -3,11 +3,9 @@ import { z } from 'zod';
 import { ContentError } from '../ContentError.js';
 import { readExtractHeader } from './readExtractHeader.js';
 
-const WHOLE_WORLD = [-180, -90, 180, 90];
-
 /**
- * Checks an import's inputs before the slow work starts. Returns the boxes that the extracts were
- * cut to, and the data's date: the editor's, or else that of the oldest extract.
+ * Checks an import's inputs before the slow work starts. Returns the box that each extract was cut
+ * to, or null, and the data's date: the editor's, or else that of the oldest extract.
  */
 export async function describeSources({ files, terrainDir, waterFile, dataDate, report }) {
   for (const path of [terrainDir, waterFile]) {
@@ -26,7 +24,7 @@ export async function describeSources({ files, terrainDir, waterFile, dataDate, 
     headers.push(header);
   }
   return {
-    cutBoxes: headers.map(header => header.bbox ?? WHOLE_WORLD),
+    cutBoxes: headers.map(header => header.bbox),
     dataDate: dataDate ?? headers.map(header => header.dataDate).sort()[0],
   };
 }
