@@ -6,6 +6,7 @@ import { writeOsmSources } from '../../test/osmImport.js';
 import { createScratchDir } from '../../test/scratchDir.js';
 import { importGeodata } from './importGeodata.js';
 import { readImport } from './readImport.js';
+import { replaceGeoSchema } from './replaceGeoSchema.js';
 
 const street = name => osm =>
   osm.way(
@@ -65,6 +66,26 @@ describe('importing over live data', () => {
 
     expect(await readImport(live.pool)).toEqual(before);
     expect(await storedTerrain()).toEqual([before.id]);
+  });
+
+  describe('after an import that was killed', () => {
+    const leaveHalfBuilt = () =>
+      new Promise(resolve => {
+        replaceGeoSchema(live.pool, schema => new Promise(() => resolve(schema)));
+      });
+
+    it('clears its schema away', async () => {
+      const schema = await leaveHalfBuilt();
+
+      await runImport();
+
+      const { rows } = await live.pool.query('SELECT to_regnamespace($1) AS found', [schema]);
+      expect(rows).toEqual([{ found: null }]);
+    });
+
+    it('builds where its loader cannot write', async () => {
+      expect(await leaveHalfBuilt()).not.toBe(await leaveHalfBuilt());
+    });
   });
 
   it('names a missing extract', async () => {
