@@ -29,6 +29,7 @@ export async function createSystemStandIns({ os, disk, serverUrl, languageTag = 
       buildSettings: {
         SERVER_URL: serverUrl ?? 'https://radblatt.invalid',
         SUPPORT_EMAIL: 'support@radblatt.example',
+        PRIVACY_URL: 'https://radblatt.example/privacy',
       },
       appState: appState.library,
       asyncStorage: createAsyncStorageStandIn(disk),
