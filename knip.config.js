@@ -15,6 +15,8 @@ export default {
     'packages/*': { entry: ['src/**/*.test.js'], includeEntryExports: true },
     dev: {
       entry: ['generators/*.js', 'phone/{index.js,*.cjs}', 'preview/main.js', '**/*.test.js'],
+      // The preview's config names it as the renderer.
+      ignoreDependencies: ['react-native-web'],
     },
   },
 };
