@@ -67,6 +67,11 @@ test('waypoints are left out otherwise', async () => {
   expect(await storedHighlights(app)).toEqual([]);
 });
 
+test('more than 1,000 waypoints cannot be taken', async () => {
+  await choose({ ...NORTH, bytes: gpxText(INN.repeat(1001) + trackText()) });
+  expect(await screen.findByRole('switch')).toBeDisabled();
+});
+
 test('a save that fails says so and can be tried again', async () => {
   const app = await choose(NORTH);
   app.controls.sqlite.setDiskFull(true);

@@ -4,10 +4,7 @@ import { TourDetail } from './TourDetail/TourDetail.js';
 export function TourDetailScreen({ route }) {
   return (
     <WithTour tourId={route.params.tourId}>
-      {({ tour, track }) => (
-        // A plan that was edited has a new line, which the map frames afresh.
-        <TourDetail key={`${tour.lengthKm} ${tour.bbox}`} tour={tour} track={track} />
-      )}
+      {({ tour, track }) => <TourDetail tour={tour} track={track} />}
     </WithTour>
   );
 }

@@ -9,6 +9,7 @@ import { renderApp } from '../../test/renderApp.js';
 import { storeTour } from '../../test/touring.js';
 import { catalogueTour, press, typeInto } from '../../test/tours.js';
 import { findTour } from '../data/tours/tourQueries.js';
+import { renameTour } from '../data/tours/tourThunks.js';
 
 const OVER_A_HILL = {
   geometry: [
@@ -84,6 +85,27 @@ test('a new name is shown once it is saved', async () => {
   await typeInto('Name', ' Hill ride ');
   await press('Save');
   expect(await screen.findByRole('heading', { name: 'Hill ride' })).toBeOnTheScreen();
+});
+
+test('a change that leaves the line alone does not read it again', async () => {
+  const { controls, store } = await openOwnTour();
+  controls.sqlite.startLog();
+  await act(() => store.dispatch(renameTour('east', 'Hill ride')));
+  await screen.findByRole('heading', { name: 'Hill ride' });
+  expect(controls.sqlite.statements).not.toContainEqual(expect.stringContaining('tour_chunks'));
+});
+
+test('a line that was changed is shown anew', async () => {
+  const app = await openOwnTour();
+  await act(() => storeTour(app, { track: trackThrough([0, 0], [2000, 0]) }));
+  await screen.findByLabelText('Length: 2.0 km');
+  expect(distanceM(pinNamed(app, 'End').position, at(2000))).toBeLessThan(1);
+});
+
+test('turned round, a tour climbs what it descended', async () => {
+  await openOwnTour();
+  await press('Opposite direction', 'switch');
+  expect(await screen.findByLabelText('Ascent: 50 m')).toBeOnTheScreen();
 });
 
 test('a blank name is refused beside the field', async () => {

@@ -24,6 +24,7 @@ export function ToursScreen({ navigation }) {
   );
   const importFile = useChooseFile(file => {
     setType('own');
+    listing.clearFilters();
     navigation.navigate('Import', file);
   });
 

@@ -5,6 +5,7 @@ import { MAX_GPX_BYTES, MAX_TOUR_NAME_CHARS } from '@radblatt/shared/limits.js';
 import { durationOf } from '@radblatt/shared/track/duration.js';
 import { measureTrack } from '@radblatt/shared/track/measureTrack.js';
 import { v4 as uuid } from 'uuid';
+import { pathOfFileUri } from '../../device/fileUri.js';
 import { clipText } from '../clipText.js';
 import { listHighlights, saveHighlightStatement } from '../highlights/highlightRepository.js';
 import { highlightsChanged } from '../highlights/highlightsSlice.js';
@@ -17,8 +18,7 @@ const MAX_DESCRIPTION_CHARS = 10_000;
 
 /** Android's content:// URIs end in an id, which is no name. */
 function nameOfFile({ uri, name }) {
-  const fileName =
-    name ?? (uri.startsWith('file:') ? decodeURIComponent(uri).split('/').at(-1) : '');
+  const fileName = name ?? (uri.startsWith('file:') ? pathOfFileUri(uri).split('/').at(-1) : '');
   return fileName
     .replace(/(\.gpx|\.xml|\.txt)+$/i, '')
     .replaceAll('_', ' ')

@@ -5,22 +5,35 @@ import { useLoaded } from '../useLoaded.js';
 import { findTour, readTrack } from './tourQueries.js';
 import { selectToursRevision } from './toursSlice.js';
 
-/** A tour with its full line. `status` is loading, ready, missing or failed. */
-export function useTour(tourId) {
-  const { database } = useServices();
-  const load = useCallback(async () => {
-    const tour = tourId && (await findTour(database, tourId));
-    const track = tour && (await readTrack(database, tourId));
-    return track && { tour, track };
-  }, [database, tourId]);
-  const { status, value, reload } = useLoaded(load, useSelector(selectToursRevision));
-
-  return { status: status === 'ready' && !value ? 'missing' : status, ...value, retry: reload };
-}
-
-/** A tour without its line, or null until it has been read. */
+/** Loads a tour without its line. The value is null if there is no such tour. */
 export function useTourSummary(tourId) {
   const { database } = useServices();
-  const load = useCallback(async () => tourId && findTour(database, tourId), [database, tourId]);
-  return useLoaded(load, useSelector(selectToursRevision)).value;
+  const load = useCallback(
+    async () => (tourId ? findTour(database, tourId) : null),
+    [database, tourId],
+  );
+  return useLoaded(load, useSelector(selectToursRevision));
+}
+
+/** A long track takes a second to read and draw, so it is read again only if the line has changed. */
+function useTrackOf(tour) {
+  const { database } = useServices();
+  const tourId = tour?.id;
+  const lineIdentity = tour && `${tour.lengthKm} ${tour.sketch}`;
+  const load = useCallback(
+    async () => lineIdentity && readTrack(database, tourId),
+    [database, tourId, lineIdentity],
+  );
+  return useLoaded(load);
+}
+
+/** A tour with its full line. `status` is loading, ready, missing or failed. */
+export function useTour(tourId) {
+  const summary = useTourSummary(tourId);
+  const track = useTrackOf(summary.value);
+
+  const unfinished = [summary, track].find(part => part.status !== 'ready');
+  if (unfinished) return { status: unfinished.status, retry: unfinished.reload };
+  if (!track.value) return { status: 'missing' };
+  return { status: 'ready', tour: summary.value, track: track.value };
 }

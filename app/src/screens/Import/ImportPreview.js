@@ -6,10 +6,10 @@ import { useDispatch } from 'react-redux';
 import { Notice } from '../../components/Notice.js';
 import { PillButton } from '../../components/PillButton.js';
 import { RoundButton } from '../../components/RoundButton.js';
-import { SwitchRow } from '../../components/SwitchRow.js';
 import { RideCard } from '../../components/tour/RideCard.js';
 import { TourNameSheet } from '../../components/tour/TourNameSheet.js';
 import { saveImportedTour } from '../../data/tours/importThunks.js';
+import { WaypointSwitch } from './WaypointSwitch.js';
 
 const PANEL_SHARE_WITH_SWITCH = 0.68;
 
@@ -42,8 +42,8 @@ export function ImportPreview({ gpx }) {
     <>
       {saving === 'failed' && <Notice tone="danger" message={t('common.saveFailed')} />}
       {waypoints.length > 0 && (
-        <SwitchRow
-          title={t('tours.import.takeWaypoints', { count: waypoints.length })}
+        <WaypointSwitch
+          count={waypoints.length}
           value={takesWaypoints}
           onChange={setTakesWaypoints}
         />

@@ -5,7 +5,7 @@ import { textOf } from './xmlElements.js';
 const MIN_HEIGHT_M = -500;
 const MAX_HEIGHT_M = 9000;
 
-const ISO_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?)(Z|[+-]\d\d:?\d\d)?$/;
+const ISO_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?)(?:Z|([+-]\d\d):?(\d\d))?$/;
 
 /** NaN where the text is empty. Tools on German systems write a decimal comma. */
 function readNumber(text = '') {
@@ -28,7 +28,9 @@ export function readPoint({ attributes, children }) {
 /** A point element's time in epoch milliseconds, or null. GPX times without a zone are UTC. */
 export function readTime({ children }) {
   const parts = ISO_TIME.exec(textOf('time', children));
-  const time = parts ? Date.parse(`${parts[1]}T${parts[2]}${parts[3] ?? 'Z'}`) : NaN;
+  if (!parts) return null;
+  const zone = parts[3] ? `${parts[3]}:${parts[4]}` : 'Z';
+  const time = Date.parse(`${parts[1]}T${parts[2]}${zone}`);
   return Number.isNaN(time) ? null : time;
 }
 

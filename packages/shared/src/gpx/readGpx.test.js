@@ -92,6 +92,7 @@ describe('heights and times', () => {
   test.each([
     '2026-05-01T08:00:00Z',
     '2026-05-01T10:00:00.000+02:00',
+    '2026-05-01T10:00:00+0200',
     '2026-05-01T08:00:00',
     '2026-05-01 08:00:00',
   ])('the time %s is eight o’clock UTC', async time => {

@@ -11,6 +11,8 @@ const parser = new XMLParser({
   parseTagValue: false,
   trimValues: false,
   jPath: false,
+  // Heart rates, turn hints and embedded pictures can make up most of a file.
+  stopNodes: ['trkpt', 'trkseg', 'trk', 'wpt', 'gpx'].map(parent => `..${parent}.extensions`),
   // Entities that a file declares for itself are never expanded, so they cannot blow it up.
   entityDecoder: new EntityDecoder({ onInputEntity: () => ENTITY_ACTION.BLOCK }),
 });

@@ -3,11 +3,11 @@ import { METRES_PER_DEGREE, metresPerDegreeLon } from '../geo/distance.js';
 
 // Douglas-Peucker takes quadratic time, and recurses as deep as the line is long, on laps and
 // zigzags. In runs of this length it does neither.
-const POINTS_PER_RUN = 500;
+const POINTS_PER_RUN = 50;
 
 const MAX_LINES = 500;
 
-/** The fewest of a line's own points that keep it within `toleranceM` of its course. */
+/** Few of a line's own points, which keep it within `toleranceM` of its course. */
 export function simplifyLine(points, toleranceM) {
   if (points.length <= 2) return points;
   const kept = [points[0]];
@@ -39,5 +39,6 @@ export function simplifyLines(lines, { toleranceM, maxPoints }) {
   const simplified = withoutFragments(lines).map(line => simplifyLine(line, toleranceM));
   const innerPointCount = simplified.reduce((sum, line) => sum + Math.max(0, line.length - 2), 0);
   if (innerPointCount <= maxPoints) return simplified;
-  return simplifyLines(simplified, { toleranceM: toleranceM * 2, maxPoints });
+  const coarsening = Math.max(2, Math.sqrt(innerPointCount / maxPoints));
+  return simplifyLines(simplified, { toleranceM: toleranceM * coarsening, maxPoints });
 }

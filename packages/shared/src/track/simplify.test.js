@@ -10,10 +10,10 @@ const zigzag = pointCount =>
 test('straight stretches keep only their corners', () => {
   const line = lineThrough([
     [0, 0],
-    [1000, 0],
-    [1000, 1000],
+    [400, 0],
+    [400, 400],
   ]);
-  expect(simplifyLine(line, 5)).toEqual([line[0], line[50], line[100]]);
+  expect(simplifyLine(line, 5)).toEqual([line[0], line[20], line[40]]);
 });
 
 test('no point is left farther from the line than the tolerance', () => {

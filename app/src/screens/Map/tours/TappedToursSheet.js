@@ -15,9 +15,15 @@ const FINGER_REACH_DP = 16;
 const MIN_REACH_M = 25;
 
 function TourChoice({ tour, onPress }) {
-  const { kind } = useTourLabels(tour);
+  const { kind, facts } = useTourLabels(tour);
   const length = useFormat().distance(tour.lengthKm * 1000);
-  return <ListRow title={tour.name} subtitle={`${kind} · ${length}`} onPress={onPress} />;
+  return (
+    <ListRow
+      title={tour.name}
+      subtitle={[kind, length, facts].filter(Boolean).join(' · ')}
+      onPress={onPress}
+    />
+  );
 }
 
 /** The tour under a tap or, since routes often share a way, a choice among several. */
