@@ -28,13 +28,20 @@ describe('The iOS project', () => {
   });
 
   test('targets the iOS version that the Podfile names', () => {
-    const [, podfileVersion] = read('Podfile').match(/platform :ios, '(.+)'/);
+    const [, podfileVersion] = read('Podfile').match(/ios_version = '(.+)'/);
     assert.equal(String(project.getBuildProperty('IPHONEOS_DEPLOYMENT_TARGET')), podfileVersion);
   });
 
   test('has the version of app/package.json', () => {
     const { version } = JSON.parse(read('../package.json'));
     assert.equal(project.getBuildProperty('MARKETING_VERSION'), version);
+  });
+
+  test('shows its window in a scene, as iOS 27 demands', () => {
+    const { UISceneConfigurations: scenes } = info.UIApplicationSceneManifest;
+    const [{ UISceneDelegateClassName: delegate }] = scenes.UIWindowSceneSessionRoleApplication;
+    const className = delegate.replace('$(PRODUCT_MODULE_NAME).', '');
+    assert.match(read(`Radblatt/${className}.swift`), /UIWindowSceneDelegate/);
   });
 
   test('may record in the background', () => {
