@@ -50,6 +50,12 @@ describe('The Android project', () => {
     assert.doesNotMatch(read(`${library}/build.gradle`), /jcenter/);
   });
 
+  test('has the geolocation library patched to ask for GPS', () => {
+    const library = '../../node_modules/react-native-geolocation-service/android/src/main/java';
+    const provider = read(`${library}/com/agontuk/RNFusedLocation/LocationManagerProvider.java`);
+    assert.match(provider, /QUALITY_HIGH_ACCURACY/);
+  });
+
   test('may record in the background', () => {
     const manifest = read(MANIFEST);
     assert.match(manifest, /permission\.ACCESS_BACKGROUND_LOCATION" \/>/);
