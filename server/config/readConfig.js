@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { z } from 'zod';
+import { completeDatabaseUrl } from '../database/completeDatabaseUrl.js';
 import { SetupError } from './SetupError.js';
 
 const PROJECT_DIR = path.resolve(import.meta.dirname, '../..');
@@ -60,7 +61,7 @@ export function readConfig(environment) {
   }
 
   return {
-    databaseUrl: data.DATABASE_URL,
+    databaseUrl: completeDatabaseUrl(data.DATABASE_URL),
     host: data.HOST,
     port: data.PORT,
     contentDir: data.CONTENT_DIR,

@@ -26,6 +26,7 @@ test('resolves a folder from the working directory', () => {
 
 test.each([
   ['DATABASE_URL', 'localhost', 'must begin with postgresql://'],
+  ['DATABASE_URL', 'postgresql://editor:a/b@db/radblatt', 'cannot be read'],
   ['PORT', 'eighty', 'must be a whole number'],
   ['RATE_LIMIT_PER_MINUTE', '0', 'must be at least 1'],
   ['TRUSTED_PROXIES', 'true', 'must list addresses'],

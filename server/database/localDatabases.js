@@ -1,15 +1,12 @@
 /** Outside production, Radblatt creates its own databases on the developer's PostgreSQL. */
 
-import os from 'node:os';
 import pg from 'pg';
+import { completeDatabaseUrl } from './completeDatabaseUrl.js';
 import { withConnection } from './withConnection.js';
 
 /** The server that DATABASE_URL names, or else the local one. */
 export function localServerUrl() {
-  const { DATABASE_URL, PGHOST = 'localhost', PGPORT = 5432, PGUSER } = process.env;
-  if (DATABASE_URL) return DATABASE_URL;
-  const user = encodeURIComponent(PGUSER ?? os.userInfo().username);
-  return `postgresql://${user}@${encodeURIComponent(PGHOST)}:${PGPORT}/postgres`;
+  return completeDatabaseUrl(process.env.DATABASE_URL || 'postgresql:///postgres');
 }
 
 function askServer(sql, values) {
