@@ -7,6 +7,7 @@ import { ContentError } from '../ContentError.js';
 import { readGpxFile } from '../readGpxFile.js';
 import { readTourFiles } from './readTourFiles.js';
 import { routeThroughStops } from './routeThroughStops.js';
+import { withHeights } from './withHeights.js';
 
 const NOT_RIDDEN_NOTE = {
   de: 'Diese Tour wurde aus Kartendaten geplant und noch nicht abgefahren.',
@@ -14,7 +15,7 @@ const NOT_RIDDEN_NOTE = {
 };
 
 /** Reads and checks the editors' tours. `forRegion` then builds one region's catalogue entries. */
-export async function openExpertTours({ pool, contentDir, regionIds }) {
+export async function openExpertTours({ pool, terrain, contentDir, regionIds }) {
   const tours = await readTourFiles(contentDir, regionIds);
   const routeService = createRouteService({ routeRepository: createRouteRepository(pool) });
 
@@ -23,7 +24,7 @@ export async function openExpertTours({ pool, contentDir, regionIds }) {
     for (const tour of tours.filter(({ regionId }) => regionId === region.id)) {
       const track = tour.stops
         ? await planTrack(routeService, tour, region)
-        : await readTrack(tour, region);
+        : withHeights(await readTrack(tour, region), terrain);
       if (track) entries.push(toCatalogueEntry(tour, track));
       else report(`left out "${tour.name}", which leaves the imported data`);
     }
@@ -33,14 +34,18 @@ export async function openExpertTours({ pool, contentDir, regionIds }) {
   return { forRegion };
 }
 
-function planTrack(routeService, tour, region) {
+async function planTrack(routeService, tour, region) {
   const stray = tour.stops.find(stop => !bboxContains(region.bbox, stop.position));
   if (stray) {
     throw new ContentError(
       `${tour.file}: ${stray.name} is outside ${region.id}. A position is [longitude, latitude].`,
     );
   }
-  return routeThroughStops(routeService, tour);
+  const track = await routeThroughStops(routeService, tour);
+  if (track && measureTrack(track).lengthKm === 0) {
+    throw new ContentError(`${tour.file}: all stops lie at one place. Add one on the way.`);
+  }
+  return track;
 }
 
 async function readTrack(tour, region) {

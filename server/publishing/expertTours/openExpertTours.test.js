@@ -20,15 +20,17 @@ const GPX = `<gpx><trk><trkseg>
 
 let database;
 let scratch;
+let terrain;
 
 beforeAll(async () => {
   [database, scratch] = await Promise.all([createScratchDatabase(), createScratchDir()]);
-  await importOsm({
+  const imported = await importOsm({
     databaseUrl: database.url,
     storageDir: scratch.dir,
     bounds: [10.25, 47.65, 10.35, 47.75],
     draw: osm => osm.way([station.position, mill.position, lake.position], { highway: 'cycleway' }),
   });
+  terrain = imported.terrain;
 });
 
 afterAll(() => Promise.all([database.drop(), scratch.remove()]));
@@ -45,7 +47,12 @@ async function publishFiles(files, report) {
     );
   }
   const regionIds = [region.id, 'de-berg'];
-  const expertTours = await openExpertTours({ pool: database.pool, contentDir, regionIds });
+  const expertTours = await openExpertTours({
+    pool: database.pool,
+    terrain,
+    contentDir,
+    regionIds,
+  });
   return expertTours.forRegion(region, report);
 }
 
@@ -100,6 +107,11 @@ describe('a tour from a GPX file', () => {
     });
   });
 
+  it('takes its heights from the terrain if the file has none', async () => {
+    const { geometry } = await publishTour({ gpx: 'see.gpx' }, GPX.replace(/<ele>.*<\/ele>/g, ''));
+    expect(geometry.map(([, , ele]) => ele)).toEqual([500, 500]);
+  });
+
   it('counts as ridden', async () => {
     expect((await publishTour({ gpx: 'see.gpx' })).descriptions).toEqual(texts.description);
   });
@@ -131,6 +143,7 @@ it.each([
     'description.en: is missing',
   ],
   ['neither stops nor a file', {}, 'needs either "stops" or "gpx"'],
+  ['a loop with no stop on the way', { stops: [station, station] }, 'all stops lie at one place'],
   ['a single stop', { stops: [station] }, 'needs a start and a finish'],
   [
     'swapped coordinates',

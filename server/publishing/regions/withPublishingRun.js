@@ -16,12 +16,16 @@ async function openSources(pool, { storageDir, contentDir, regions }) {
   const geoImport = await readImport(pool);
   if (!geoImport) throw new ContentError('There is no data to publish. Run the import first.');
 
+  const terrain = openTerrain(terrainDirOf(storageDir, geoImport.id), {
+    maxTiles: MAX_TERRAIN_TILES,
+  });
   return {
     pool,
     geoImport,
-    terrain: openTerrain(terrainDirOf(storageDir, geoImport.id), { maxTiles: MAX_TERRAIN_TILES }),
+    terrain,
     expertTours: await openExpertTours({
       pool,
+      terrain,
       contentDir,
       regionIds: regions.map(({ id }) => id),
     }),
