@@ -154,4 +154,14 @@ describe('refreshing', () => {
 
     expect((await service.findRoute(VILLAGE, ESTATE)).lengthKm).toBeCloseTo(4.448);
   });
+
+  it('looks for a new import before it calls a position too far from any way', async () => {
+    const service = createRouteService({ routeRepository: createRouteRepository(database.pool) });
+    await service.refresh();
+    const hamlet = [10.34, 47.7];
+
+    await importLandscape(osm => osm.way([VILLAGE, hamlet], { highway: 'cycleway' }));
+
+    expect((await service.findRoute(VILLAGE, hamlet)).lengthKm).toBeCloseTo(2.993);
+  });
 });

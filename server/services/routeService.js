@@ -42,11 +42,15 @@ export function createRouteService({ routeRepository }) {
     if (!loaded.router) {
       throw new Refusal(503, ERROR_CODES.ROUTING_UNAVAILABLE, 'No map data has been imported yet.');
     }
+    const { router } = loaded;
     try {
-      return loaded.router.findRoute(from, to);
+      return router.findRoute(from, to);
     } catch (error) {
-      if (error instanceof NoRouteError) throw await refusalFor(error, { from, to });
-      throw error;
+      if (!(error instanceof NoRouteError)) throw error;
+      // An import that has just ended may have a way there.
+      if (error.reason === 'tooFar') await refresh();
+      if (loaded.router !== router) return findRoute(from, to);
+      throw await refusalFor(error, { from, to });
     }
   }
 
