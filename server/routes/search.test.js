@@ -76,6 +76,7 @@ describe('GET /search', () => {
     ['Fuessen', 'Füssen', 'town'],
     ['Fussen', 'Füssen', 'town'],
     ['FÜSSEN', 'Füssen', 'town'],
+    ['Füssen, germany', 'Füssen', 'town'],
     ['Öttingen', 'Oettingen', 'village'],
     ['Weissenhorn', 'Weißenhorn', 'town'],
     ['Sankt Mang', 'St. Mang', 'village'],
@@ -102,6 +103,7 @@ describe('GET /search', () => {
     'Kempten Bahnhofstr',
     'Bahnhofstraße, Kempten (Allgäu)',
     'Bahnhofstr. 12a, 87435 Kempten',
+    'Bahnhofstr. 12a, 87435 Kempten, Deutschland',
   ])('finds the street in the town that "%s" names', async q => {
     expect((await search(q))[0]).toMatchObject({
       name: 'Bahnhofstraße',

@@ -1,4 +1,4 @@
-import { foldQuery, withoutSpaces } from '@radblatt/shared/names/foldName.js';
+import { foldName, foldQuery, withoutSpaces } from '@radblatt/shared/names/foldName.js';
 import { createNameMatcher, MIN_LETTERS_FOR_TYPO } from '@radblatt/shared/names/matchName.js';
 import { townTerms } from './searchTerms.js';
 
@@ -14,6 +14,18 @@ const HOUSE_NUMBER_OR_POSTCODE = / \d+[a-z]?\b|^\d{4,5} /g;
 const NAMED_TOWN_COST = 0.05;
 const UNFINISHED_TOWN_COST = 0.3;
 const ANY_ORDER_COST = 0.2;
+
+const COUNTRY_NAMES = ['de', 'en'].map(
+  language => new Intl.DisplayNames(language, { type: 'region' }),
+);
+
+/** A pasted address often ends in one of these `countries`, which is no part of any name. */
+export function withoutCountry(text, countries) {
+  const comma = text.lastIndexOf(',');
+  const isLastPart = name => foldName(name) === foldName(text.slice(comma + 1));
+  const isNamed = country => COUNTRY_NAMES.some(names => isLastPart(names.of(country)));
+  return comma > 0 && countries.some(isNamed) ? text.slice(0, comma) : text;
+}
 
 /** Every text that one missing, extra, wrong or swapped letter would turn into `typed`. */
 function correctionsOf(typed) {

@@ -1,6 +1,6 @@
 import { distanceM } from '@radblatt/shared/geo/distance.js';
 import { rankPlace } from '@radblatt/shared/places/rankPlace.js';
-import { readSearchQuery } from '../search/searchQuery.js';
+import { readSearchQuery, withoutCountry } from '../search/searchQuery.js';
 
 const MAX_RESULTS = 15;
 // Folding makes "Münster" and "Munster" equal. The one that is spelled as typed comes first.
@@ -74,8 +74,8 @@ export function createSearchService({ searchRepository, listCountries }) {
   return {
     /** The places that `text` most likely means to someone at `position`, which may be null. */
     async search(text, position) {
-      const query = readSearchQuery(text);
       const scope = { position, countries: await listCountries(), limit: MAX_RESULTS };
+      const query = readSearchQuery(withoutCountry(text, scope.countries));
       const candidates = await findCandidates(query, scope);
       const matches = rank(candidates, query, position);
       const places =
