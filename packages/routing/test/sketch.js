@@ -19,6 +19,8 @@ const QUIET_LANE = {
   traffic: 'light',
   cyclewayLeft: null,
   cyclewayRight: null,
+  hasSidepathForward: false,
+  hasSidepathBackward: false,
   isSigned: false,
   isBridge: false,
   isTunnel: false,

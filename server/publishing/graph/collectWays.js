@@ -13,6 +13,7 @@ export async function collectWays({ pool, schema, terrain }) {
     SELECT ${COORDINATES} AS line, to_json(node_ids) AS "nodeIds",
       kind, access, oneway, surface, traffic,
       cycleway_left AS "cyclewayLeft", cycleway_right AS "cyclewayRight",
+      has_sidepath_forward AS "hasSidepathForward", has_sidepath_backward AS "hasSidepathBackward",
       network IS NOT NULL AS "isSigned", is_bridge AS "isBridge", is_tunnel AS "isTunnel"
     FROM ${schema}.ways WHERE access <> 'none' ORDER BY geom, way_id`;
   for await (const { line, nodeIds, ...wayType } of streamRows(pool, ways, ROWS_PER_BATCH)) {

@@ -15,6 +15,8 @@ function toMeaningRows({ way_id, tags }) {
       traffic: way.traffic,
       cycleway_left: way.cyclewayLeft,
       cycleway_right: way.cyclewayRight,
+      has_sidepath_forward: way.hasSidepathForward,
+      has_sidepath_backward: way.hasSidepathBackward,
       is_link: way.isLink,
       is_bridge: way.isBridge,
       is_tunnel: way.isTunnel,
@@ -29,6 +31,7 @@ export async function buildWays({ pool, schema }) {
     CREATE UNLOGGED TABLE ${schema}.way_meanings (
       way_id bigint, kind text, access text, oneway smallint, surface text, traffic text,
       cycleway_left text, cycleway_right text,
+      has_sidepath_forward boolean, has_sidepath_backward boolean,
       is_link boolean, is_bridge boolean, is_tunnel boolean, is_rail_trail boolean
     )`);
   await deriveRows(pool, {

@@ -27,6 +27,8 @@ export function describeWay(tags) {
     traffic: wayTraffic(kind, tags),
     cyclewayLeft: roadsideCycleway(tags, 'left'),
     cyclewayRight: roadsideCycleway(tags, 'right'),
+    hasSidepathForward: tags['bicycle:forward'] === 'use_sidepath',
+    hasSidepathBackward: tags['bicycle:backward'] === 'use_sidepath',
     isLink: tags.highway?.endsWith('_link') ?? false,
     isBridge: isSet(tags.bridge),
     isTunnel: isSet(tags.tunnel) && tags.tunnel !== 'building_passage',

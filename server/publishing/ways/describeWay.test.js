@@ -145,6 +145,13 @@ describe('a road’s own cycleway', () => {
   });
 });
 
+it('knows a side path that is compulsory in one direction only', () => {
+  expect(meaningOf('highway=tertiary bicycle:backward=use_sidepath')).toMatchObject({
+    hasSidepathForward: false,
+    hasSidepathBackward: true,
+  });
+});
+
 it('counts a viaduct as a bridge', () => {
   expect(meaningOf('highway=cycleway bridge=viaduct').isBridge).toBe(true);
 });

@@ -16,14 +16,18 @@ export function levelCostM(wayType, isForward, lengthM) {
 }
 
 function waySurcharge(wayType, isForward) {
-  const { kind, access, surface, traffic, isSigned } = wayType;
+  const { kind, surface, traffic, isSigned } = wayType;
   const company = SURCHARGE_PER_METRE.traffic[traffic] + (SURCHARGE_PER_METRE.kind[kind] ?? 0);
   return (
     (isSigned ? 0 : SURCHARGE_PER_METRE.unsigned) +
     SURCHARGE_PER_METRE.surface[surface] +
-    SURCHARGE_PER_METRE.access[access] +
+    SURCHARGE_PER_METRE.access[accessFor(wayType, isForward)] +
     company * TRAFFIC_SHARE_BESIDE[cyclewayFor(wayType, isForward)]
   );
+}
+
+function accessFor({ access, hasSidepathForward, hasSidepathBackward }, isForward) {
+  return (isForward ? hasSidepathForward : hasSidepathBackward) ? 'sidepath' : access;
 }
 
 // A lone track beside a road serves both directions. A lane serves only its own side's.

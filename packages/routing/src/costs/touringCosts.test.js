@@ -77,6 +77,14 @@ describe('access', () => {
     expect(chosenKm([direct({ access: 'sidepath' }), wayRound(2)])).toBe(2);
   });
 
+  it('keeps off a road whose side path is compulsory in the rider’s direction', () => {
+    expect(chosenKm([direct({ hasSidepathForward: true }), wayRound(2)])).toBe(2);
+  });
+
+  it('ignores a side path that is compulsory only for oncoming riders', () => {
+    expect(chosenKm([direct({ hasSidepathBackward: true }), wayRound(1.1)])).toBe(1);
+  });
+
   it('uses that road where the side path is not mapped', () => {
     expect(chosenKm([direct({ access: 'sidepath' })])).toBe(1);
   });

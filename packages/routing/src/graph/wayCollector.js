@@ -60,7 +60,8 @@ export function createWayCollector(heightAt) {
 
   /**
    * Adds a way that bicycles may use. Its `wayType` is `{kind, access, oneway, surface, traffic,
-   * cyclewayLeft, cyclewayRight, isSigned, isBridge, isTunnel}`.
+   * cyclewayLeft, cyclewayRight, hasSidepathForward, hasSidepathBackward, isSigned, isBridge,
+   * isTunnel}`.
    */
   function addWay({ positions, nodeIds, wayType }) {
     // Where an extract lacks some of a way's nodes, nothing tells which id is whose.
