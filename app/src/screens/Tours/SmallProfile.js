@@ -3,7 +3,7 @@ import { heightAxis } from '../../components/tour/chartShapes.js';
 import { colors } from '../../theme/index.js';
 
 const WIDTH = 88;
-const HEIGHT = 36;
+const HEIGHT = 32;
 const MARGIN = 4;
 
 export function SmallProfile({ sketch }) {

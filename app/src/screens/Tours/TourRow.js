@@ -35,15 +35,13 @@ export const TourRow = memo(function TourRow({ tour, onOpen }) {
       <AppText variant="heading" numberOfLines={2} style={styles.name}>
         {tour.name}
       </AppText>
+      <AppText variant="caption" tone="muted" numberOfLines={2}>
+        {caption}
+      </AppText>
       <View style={styles.details}>
-        <View style={styles.texts}>
-          <AppText variant="caption" tone="muted" numberOfLines={2}>
-            {caption}
-          </AppText>
-          <View style={styles.figures}>
-            <Figure icon={MoveHorizontal} text={length} />
-            <Figure icon={TrendingUp} text={ascent} />
-          </View>
+        <View style={styles.figures}>
+          <Figure icon={MoveHorizontal} text={length} />
+          <Figure icon={TrendingUp} text={ascent} />
         </View>
         <SmallProfile sketch={tour.sketch} />
       </View>
@@ -55,7 +53,6 @@ const styles = StyleSheet.create({
   card: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   name: { fontSize: 18, lineHeight: 24, letterSpacing: -0.3 },
   details: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  texts: { flex: 1, gap: spacing.sm },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+  figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
   figure: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -2,7 +2,7 @@ import { TourLine } from '../../../components/tour/TourLine.js';
 import { TourOutline } from '../../../components/tour/TourOutline.js';
 import { useTour } from '../../../data/tours/useTour.js';
 import { useDrawnTours } from '../../../data/tours/useToursOnMap.js';
-import { tourTints } from '../../../theme/tourColors.js';
+import { tourTint } from '../../../theme/tourColors.js';
 import { useAreaInView } from './useAreaInView.js';
 import { useShownTour } from './useShownTour.js';
 
@@ -16,11 +16,11 @@ export function TourLayer() {
 
   return (
     <>
-      {otherTours.map(({ id, type }) => (
+      {otherTours.map(({ id }) => (
         <TourOutline
           key={id}
           tourId={id}
-          colour={tourTints[type]}
+          colour={tourTint}
           width={TINT_WIDTH_DP}
           hasCasing={false}
         />
