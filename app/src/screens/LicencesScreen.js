@@ -22,7 +22,11 @@ export function LicencesScreen() {
         ListHeaderComponent={<AppText tone="muted">{t('settings.licences.intro')}</AppText>}
         ListHeaderComponentStyle={styles.intro}
         renderItem={({ item }) => (
-          <ListRow title={item.name} subtitle={item.licence} onPress={() => setOpened(item)} />
+          <ListRow
+            title={item.name}
+            subtitle={item.licence ?? t('settings.licences.unnamed')}
+            onPress={() => setOpened(item)}
+          />
         )}
       />
       {opened && (

@@ -1,3 +1,4 @@
+import { UNIT_SYSTEMS } from '@radblatt/shared/units.js';
 import Archive from 'lucide-react-native/icons/archive';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Info from 'lucide-react-native/icons/info';
@@ -13,7 +14,6 @@ import { LinkRow } from './Settings/LinkRow.js';
 import { RecordingSettings } from './Settings/RecordingSettings.js';
 import { SettingsSection } from './Settings/SettingsSection.js';
 
-const UNIT_SYSTEMS = ['metric', 'imperial'];
 const LANGUAGES = [null, 'de', 'en'];
 
 export function SettingsScreen({ navigation }) {
@@ -43,7 +43,7 @@ export function SettingsScreen({ navigation }) {
       <SettingsSection title={t('settings.sections.display')}>
         <ChoiceRow
           title={t('settings.units.title')}
-          options={optionsOf('units', UNIT_SYSTEMS)}
+          options={optionsOf('units', Object.keys(UNIT_SYSTEMS))}
           value={settings.units}
           onChange={units => changeSettings({ units })}
         />

@@ -5,12 +5,16 @@ import { checkAccess } from './locationAccess.js';
 import {
   accessChecked,
   compassRead,
+  fixExpired,
   fixReceived,
   followStarted,
   positionSlice,
   selectCanLocate,
+  selectFix,
 } from './positionSlice.js';
 import { runWhile } from './runWhile.js';
+
+const MAX_FIX_AGE_MS = 60_000;
 
 export const positionReducers = { position: positionSlice.reducer };
 
@@ -35,10 +39,17 @@ export const startPosition =
       device.location.watch({ onFix: fix => dispatch(fixReceived(fix)), onFailure: recheckAccess });
     const watchCompass = () => device.compass.watch(deg => dispatch(compassRead(deg)));
 
+    // While the app was away, the rider may have travelled on or changed the permission.
+    function handleReturn() {
+      const fix = selectFix(getState());
+      if (fix && Date.now() - fix.time > MAX_FIX_AGE_MS) dispatch(fixExpired());
+      return recheckAccess();
+    }
+
     dispatch(runWhile(selectIsGpsWanted, watchGps));
     dispatch(runWhile(selectIsCompassWanted, watchCompass));
     listen({
       predicate: action => foregroundChanged.match(action) && action.payload,
-      effect: recheckAccess,
+      effect: handleReturn,
     });
   };

@@ -39,6 +39,15 @@ test('a permission withdrawn in the system settings takes the position away', as
   expect(selectPosition(app.store.getState())).toBeNull();
 });
 
+test('a position from two hours ago is not taken for the present one', async () => {
+  const { controls, store } = await launchWithLocation('whileInUse');
+  controls.lifecycle.setForeground(false);
+  const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 7_200_000);
+  controls.lifecycle.setForeground(true);
+  now.mockRestore();
+  expect(selectPosition(store.getState())).toBeNull();
+});
+
 test('the rough position stays put over a few metres', async () => {
   const { controls, store } = await launchWithLocation('whileInUse', { startPosition: [9, 48] });
   controls.gps.ride({ distanceM: 80 });

@@ -26,6 +26,10 @@ export const positionSlice = createSlice({
         state.roughPosition = fix.position;
       }
     },
+    fixExpired(state) {
+      state.fix = null;
+      state.roughPosition = null;
+    },
     compassRead(state, { payload: compassDeg }) {
       state.heading = headingAfterCompass(state.heading, compassDeg);
     },
@@ -53,6 +57,7 @@ export const positionSlice = createSlice({
 
 export const {
   fixReceived,
+  fixExpired,
   compassRead,
   accessChecked,
   accessExplanationOpened,

@@ -2,9 +2,9 @@ import { distanceM } from '@radblatt/shared/geo/distance.js';
 
 // A receiver measures speed apart from position, and reports this much only on the move.
 const SURELY_MOVING_MS = 2;
-const MIN_DRIFT_RADIUS_M = 10;
+const MIN_DRIFT_RADIUS_M = 20;
 const FIXES_TO_LEAVE_RADIUS = 5;
-const RADII_BEYOND_DOUBT = 3;
+const RADII_BEYOND_DOUBT = 1.5;
 
 /** Tells a rider who moves, however slowly, from a position that wanders while the rider stands. */
 export function createDriftFilter() {
@@ -14,9 +14,11 @@ export function createDriftFilter() {
 
   function hasLeftAnchor(fix) {
     const awayM = distanceM(anchor.position, fix.position);
-    if (fix.speedMs >= SURELY_MOVING_MS) return awayM > 0;
+    // Steps shorter than the fixes' own error would zigzag, and lengthen the ride.
+    const errorM = anchor.accuracyM + fix.accuracyM;
+    if (fix.speedMs >= SURELY_MOVING_MS) return awayM > errorM;
 
-    const radiusM = Math.max(MIN_DRIFT_RADIUS_M, anchor.accuracyM + fix.accuracyM);
+    const radiusM = Math.max(MIN_DRIFT_RADIUS_M, errorM);
     outsideCount = awayM > radiusM ? outsideCount + 1 : 0;
     const isFarOut = outsideCount > 1 && awayM > RADII_BEYOND_DOUBT * radiusM;
     return isFarOut || outsideCount >= FIXES_TO_LEAVE_RADIUS;

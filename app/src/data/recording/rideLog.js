@@ -4,7 +4,7 @@ import { createTrackMeter } from '@radblatt/shared/track/trackMeter.js';
 const MIN_MOVING_SPEED_MS = 1 / 3.6;
 
 // A piece also fits into one SQL statement, at nine of SQLite's 999 parameters a point.
-export const POINTS_PER_PIECE = 100;
+const POINTS_PER_PIECE = 100;
 
 function movingSecondsBetween(from, to) {
   const seconds = (to.time - from.time) / 1000;
