@@ -106,7 +106,13 @@ export function createMapStandIns({ os }) {
         camera: () => topMap().camera.read(),
         press: position => topMap().props.onPress(touchAt(position)),
         longPress: position => topMap().props.onLongPress(touchAt(position)),
-        pressPin: label => pressMarker(findPin(label), topMap().props),
+        pressPin(label) {
+          const pin = findPin(label);
+          const { props } = topMap();
+          pressMarker(pin, props);
+          // MapKit's own tap recogniser reports the same touch again.
+          if (os === 'ios') props.onPress(touchAt(toPosition(pin.coordinate)));
+        },
         dragPin: (label, position) => findPin(label).onDragEnd(touchAt(position)),
         panTo(centre, zoom = topMap().camera.read().zoom) {
           topMap().props.onPanDrag();

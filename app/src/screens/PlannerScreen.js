@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { ErrorState } from '../components/ErrorState.js';
 import { LoadingState } from '../components/LoadingState.js';
 import { MapWithPanel } from '../components/MapWithPanel.js';
@@ -16,12 +17,14 @@ import { WaypointSheet } from './Planner/WaypointSheet.js';
 
 // The open panel has one height, whatever it holds, so the map never shifts under a finger.
 const PANEL_SHARE = 0.42;
+const PANEL_WITH_PROFILE_DP = 310;
 const WARNING_ZOOM = 15;
 
 export function PlannerScreen() {
   const { t } = useTranslation();
   const { status, reload } = useRestoredDraft();
   const { track } = usePlan();
+  const { height } = useWindowDimensions();
   const folding = usePanelFolding();
   const camera = useRef(null);
   const [lastMark, setLastMark] = useState(null);
@@ -48,7 +51,7 @@ export function PlannerScreen() {
   return (
     <>
       <MapWithPanel
-        panelShare={PANEL_SHARE}
+        panelShare={Math.max(PANEL_SHARE, PANEL_WITH_PROFILE_DP / height)}
         isPanelScrolling={folding.isCollapsed}
         map={
           <PlanMap

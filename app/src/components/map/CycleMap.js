@@ -6,7 +6,7 @@ import { mapColors } from '../../theme/mapColors.js';
 import { usePanelOverlap } from '../MapWithPanel.js';
 import { toPosition } from './coordinates.js';
 import { createTapRouter } from './createTapRouter.js';
-import { MapCameraContext, MapTapsContext, MapViewContext, useMaps } from './mapContext.js';
+import { MapTapsContext, MapViewContext, useMaps } from './mapContext.js';
 import { MapFoot } from './MapFoot.js';
 import { Overview } from './Overview.js';
 import { TileLayers } from './TileLayers.js';
@@ -52,40 +52,42 @@ export function CycleMap({
     if (isOnScreen) setFrame(layout);
   }
 
-  const handlePress = ({ nativeEvent }) =>
-    taps.route(toPosition(nativeEvent.coordinate), view.metresPerDp, onPress);
+  function handlePress({ nativeEvent }) {
+    const position = toPosition(nativeEvent.coordinate);
+    taps.route(position, view.metresPerDp, onPress);
+    if (nativeEvent.action === 'marker-press') taps.notePinTap(position);
+  }
+
   const handleLongPress = ({ nativeEvent }) => onLongPress?.(toPosition(nativeEvent.coordinate));
 
   return (
-    <MapCameraContext value={camera}>
-      <MapViewContext value={view}>
-        <MapTapsContext value={taps}>
-          <View style={styles.frame} onLayout={handleLayout}>
-            <MapView
-              {...viewProps}
-              {...nativeMapProps}
-              testID="map"
-              accessibilityLabel={t('map.label')}
-              style={StyleSheet.absoluteFill}
-              mapPadding={{ top: 0, right: 0, bottom: hiddenFootDp, left: 0 }}
-              userInterfaceStyle="light"
-              rotateEnabled={canTurn}
-              pitchEnabled={false}
-              showsCompass={false}
-              onPress={handlePress}
-              onLongPress={handleLongPress}
-            >
-              <TileLayers>
-                <Overview />
-                {children}
-              </TileLayers>
-            </MapView>
-            <MapFoot bottom={hiddenFootDp} />
-            {overlay}
-          </View>
-        </MapTapsContext>
-      </MapViewContext>
-    </MapCameraContext>
+    <MapViewContext value={view}>
+      <MapTapsContext value={taps}>
+        <View style={styles.frame} onLayout={handleLayout}>
+          <MapView
+            {...viewProps}
+            {...nativeMapProps}
+            testID="map"
+            accessibilityLabel={t('map.label')}
+            style={StyleSheet.absoluteFill}
+            mapPadding={{ top: 0, right: 0, bottom: hiddenFootDp, left: 0 }}
+            userInterfaceStyle="light"
+            rotateEnabled={canTurn}
+            pitchEnabled={false}
+            showsCompass={false}
+            onPress={handlePress}
+            onLongPress={handleLongPress}
+          >
+            <TileLayers>
+              <Overview />
+              {children}
+            </TileLayers>
+          </MapView>
+          <MapFoot bottom={hiddenFootDp} />
+          {overlay}
+        </View>
+      </MapTapsContext>
+    </MapViewContext>
   );
 }
 

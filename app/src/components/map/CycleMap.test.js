@@ -43,12 +43,12 @@ test('a tap on a pin does not also reach the map', async () => {
   expect(onPress).not.toHaveBeenCalled();
 });
 
-test('a pin that takes no taps passes them on to the map', async () => {
+test('a pin that takes no taps passes each on to the map once', async () => {
   const onPress = jest.fn();
   const pin = <MapPin position={KEMPTEN} label="Kempten" />;
   const { controls } = await renderMap({ onPress, children: pin });
   controls.map.pressPin('Kempten');
-  expect(onPress).toHaveBeenCalledWith(KEMPTEN);
+  expect(onPress.mock.calls).toEqual([[KEMPTEN]]);
 });
 
 test('turning the map keeps its zoom', async () => {

@@ -2,14 +2,11 @@ import { createContext, useContext } from 'react';
 import { useServices } from '../../data/ServicesContext.js';
 
 export const MapViewContext = createContext(null);
-export const MapCameraContext = createContext(null);
 export const MapTapsContext = createContext(null);
 export const MapStackContext = createContext('');
 
 /** `{centre, bbox, zoom, heading, metresPerDp}`, with the zoom counted in tiles of 256 dp. */
 export const useMapView = () => useContext(MapViewContext);
-
-export const useMapCamera = () => useContext(MapCameraContext);
 
 export const useMapTaps = () => useContext(MapTapsContext);
 

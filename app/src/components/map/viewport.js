@@ -15,6 +15,8 @@ export const toDp = (position, zoom) =>
 
 const fromDp = ([x, y], zoom) => tileCorner(x / TILE_DP, y / TILE_DP, zoom);
 
+const zoomOfScale = scale => Math.max(MIN_ZOOM, Math.min(MAX_FIT_ZOOM, Math.log2(scale)));
+
 function fitBbox([west, south, east, north], size, { top = 0, right = 0, bottom = 0, left = 0 }) {
   const [minX, minY] = toDp([west, north], 0);
   const [maxX, maxY] = toDp([east, south], 0);
@@ -23,14 +25,28 @@ function fitBbox([west, south, east, north], size, { top = 0, right = 0, bottom 
     lessMargins(size.width - left - right) / (maxX - minX),
     lessMargins(size.height - top - bottom) / (maxY - minY),
   );
-  const zoom = Math.max(MIN_ZOOM, Math.min(MAX_FIT_ZOOM, Math.log2(scale)));
+  const zoom = zoomOfScale(scale);
   const [x, y] = [(minX + maxX) / 2, (minY + maxY) / 2].map(dp => dp * 2 ** zoom);
   return { position: fromDp([x + (right - left) / 2, y + (bottom - top) / 2], zoom), zoom };
 }
 
-/** The `{position, zoom}` that shows a target. A `{bbox}` is fitted inside the padding. */
-export function frameTarget({ bbox, position, zoom = CYCLE_MAP_NATIVE_ZOOM }, size, padding = {}) {
-  return bbox ? fitBbox(bbox, size, padding) : { position, zoom };
+function fillWith([west, south, east, north], { width, height }) {
+  const [minX, minY] = toDp([west, north], 0);
+  const [maxX, maxY] = toDp([east, south], 0);
+  return {
+    position: fromDp([(minX + maxX) / 2, (minY + maxY) / 2], 0),
+    zoom: zoomOfScale(Math.max(width / (maxX - minX), height / (maxY - minY))),
+  };
+}
+
+/**
+ * The `{position, zoom}` that shows a target. A `{bbox}` is fitted inside the padding, or covers
+ * the whole map if it `isFilling`.
+ */
+export function frameTarget(target, size, padding = {}) {
+  const { bbox, isFilling, position, zoom = CYCLE_MAP_NATIVE_ZOOM } = target;
+  if (!bbox) return { position, zoom };
+  return isFilling ? fillWith(bbox, size) : fitBbox(bbox, size, padding);
 }
 
 /** The region that a map of this size shows with north up. */

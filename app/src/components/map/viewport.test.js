@@ -24,6 +24,11 @@ test('a box is fitted with a margin of 32 dp', () => {
   expect(westAndEastShowing([10, 47.7, 10.6, 47.8])).toEqual([9.9, 10.7]);
 });
 
+test('a filling box one tile wide and much higher is shown at that tile’s zoom', () => {
+  const bbox = [10, 47, 10 + TILE_DEGREES, 48];
+  expect(frameTarget({ bbox, isFilling: true }, PHONE).zoom).toBeCloseTo(13, 6);
+});
+
 test('a box keeps clear of the padding', () => {
   expect(westAndEastShowing([10, 47.7, 10.4, 47.8], { left: 64 })).toEqual([9.7, 10.5]);
 });

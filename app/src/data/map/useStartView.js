@@ -13,7 +13,8 @@ export const selectFirstView = createSelector(
   [selectUsableRegions, selectCatalogueRegions],
   (usable, catalogue) => {
     if (usable.length > 0) return { position: usable[0].centre };
-    return { bbox: catalogue.length > 0 ? bboxOf(catalogue.flatMap(cornersOf)) : GERMANY };
+    const bbox = catalogue.length > 0 ? bboxOf(catalogue.flatMap(cornersOf)) : GERMANY;
+    return { bbox, isFilling: true };
   },
 );
 
