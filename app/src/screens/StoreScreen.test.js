@@ -103,9 +103,15 @@ test('on a period’s last day the card warns that renewal needs a moment online
 
 test('the subscription is managed in this platform’s store', async () => {
   const { controls } = await openStore();
-  await fireEventAsync.press(screen.getByRole('link', { name: 'Manage subscription' }));
+  await fireEventAsync.press(screen.getByRole('link', { name: 'Manage plan' }));
   const host = Platform.select({ ios: 'apps.apple.com', android: 'play.google.com' });
   expect(controls.links.opened).toEqual([expect.stringContaining(host)]);
+});
+
+test('the subscription card links to the privacy policy that the build names', async () => {
+  const { controls } = await openStore();
+  await fireEventAsync.press(screen.getByRole('link', { name: 'Privacy policy' }));
+  expect(controls.links.opened).toEqual(['https://radblatt.example/privacy']);
 });
 
 test('a restore that cannot reach the store shows an error', async () => {

@@ -6,7 +6,7 @@ import { useServices } from '../../data/ServicesContext.js';
 import { useToast } from '../../data/toasts/useToast.js';
 import { sizes, spacing } from '../../theme/index.js';
 
-/** The foot of the subscription card: the store's own pages for managing it, and its terms. */
+/** The foot of the subscription card: where to manage it, its terms, and the privacy policy. */
 export function StoreLinks() {
   const { t } = useTranslation();
   const { device } = useServices();
@@ -15,6 +15,7 @@ export function StoreLinks() {
   const links = [
     { label: t('store.subscription.manage'), url: device.billing.subscriptionsUrl },
     { label: t('store.subscription.termsLink'), url: device.billing.termsUrl },
+    { label: t('store.subscription.privacyLink'), url: device.config.privacyUrl },
   ];
 
   const open = url =>
@@ -23,7 +24,7 @@ export function StoreLinks() {
   return (
     <View style={styles.links}>
       {links.map(({ label, url }) => (
-        <Touchable key={url} role="link" onPress={() => open(url)} style={styles.link}>
+        <Touchable key={label} role="link" onPress={() => open(url)} style={styles.link}>
           <AppText variant="caption" tone="accent" style={styles.label}>
             {label}
           </AppText>
@@ -37,7 +38,7 @@ const styles = StyleSheet.create({
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.xl,
+    columnGap: spacing.lg,
     marginVertical: -spacing.md,
   },
   link: { minHeight: sizes.target, minWidth: sizes.target, justifyContent: 'center' },
