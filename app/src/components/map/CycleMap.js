@@ -7,7 +7,7 @@ import { usePanelOverlap } from '../MapWithPanel.js';
 import { toPosition } from './coordinates.js';
 import { createTapRouter } from './createTapRouter.js';
 import { MapTapsContext, MapViewContext, useMaps } from './mapContext.js';
-import { MapFoot } from './MapFoot.js';
+import { MAP_FOOT_DP, MapFoot } from './MapFoot.js';
 import { Overview } from './Overview.js';
 import { TileLayers } from './TileLayers.js';
 import { useCamera } from './useCamera.js';
@@ -38,7 +38,7 @@ export function CycleMap({
   const { camera, view, nativeMapProps } = useCamera({
     initialView: initialView ?? startView,
     size: { width: frame.width, height: frame.height - hiddenFootDp },
-    padding,
+    padding: { bottom: MAP_FOOT_DP, ...padding },
     onPan,
     onViewChange,
   });

@@ -30,6 +30,7 @@ export async function readDraft(database) {
   const draftRow = await database.first('SELECT outline FROM plan_draft');
   if (!draftRow) return null;
   const { waypoints, legIds, tourId, name } = JSON.parse(draftRow.outline);
+  if (waypoints.length === 0) return null;
   const legRows = await database.all('SELECT id, leg FROM plan_draft_legs');
   const legs = legIds.map(id => readLeg(legRows.find(row => row.id === id).leg));
   return { plan: { waypoints, legs }, tourId, name };

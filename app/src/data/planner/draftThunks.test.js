@@ -7,7 +7,7 @@ import { saveOwnTourStatements } from '../tours/tourStatements.js';
 import { deleteTour } from '../tours/tourThunks.js';
 import { duplicateIntoDraft, editInDraft, restoreDraft, saveDraft } from './draftThunks.js';
 import { addWaypoint, editPlan } from './editPlan.js';
-import { moveWaypoint, redrawLeg } from './edits.js';
+import { moveWaypoint, redrawLeg, removeWaypoint } from './edits.js';
 import { selectHasDraft, selectPlan } from './plannerSlice.js';
 import { readPlanOutline } from './planRepository.js';
 
@@ -120,6 +120,15 @@ describe('saving', () => {
     expect(await listTours(app.services.database, { type: 'own' })).toMatchObject([
       { name: 'Longer loop', lengthKm: expect.closeTo(3.336, 2) },
     ]);
+  });
+
+  test('a new plan after an emptied edit leaves the edited tour alone', async () => {
+    await dispatch(editInDraft(await dispatch(saveDraft('Lake loop'))));
+    for (const index of [2, 1, 0]) await dispatch(editPlan(removeWaypoint(index)));
+    await restart();
+    await tap(5, 6);
+    await dispatch(saveDraft('Another'));
+    expect(await listTours(app.services.database, { type: 'own' })).toHaveLength(2);
   });
 
   test('and then deleting the tour leaves no waypoints behind', async () => {

@@ -4,7 +4,7 @@ import { useStore } from 'react-redux';
 import { useConfirm } from '../../components/useConfirm.js';
 import { useToast } from '../toasts/useToast.js';
 import { duplicateIntoDraft, editInDraft, restoreDraft, startDraftAt } from './draftThunks.js';
-import { selectDraft, selectHasDraft } from './plannerSlice.js';
+import { draftClosed, selectDraft, selectHasDraft } from './plannerSlice.js';
 
 /** The ways into the planner. None replaces a draft without asking. */
 export function usePlannerLaunch() {
@@ -14,7 +14,12 @@ export function usePlannerLaunch() {
   const confirm = useConfirm();
   const toast = useToast();
 
-  const open = () => navigation.navigate('Planner');
+  function open() {
+    // An edit that was left with no waypoints is over, so a new plan cannot overwrite its tour.
+    const isEmptiedEdit = selectDraft(getState()).tourId && !selectHasDraft(getState());
+    if (isEmptiedEdit) dispatch(draftClosed());
+    navigation.navigate('Planner');
+  }
 
   const mayReplaceDraft = async () =>
     !selectHasDraft(getState()) ||
@@ -45,7 +50,8 @@ export function usePlannerLaunch() {
     duplicate: tourId => openWith(duplicateIntoDraft(tourId)),
     edit: tourId =>
       openWith(editInDraft(tourId), {
-        isOpenAlready: () => selectDraft(getState()).tourId === tourId,
+        isOpenAlready: () =>
+          selectHasDraft(getState()) && selectDraft(getState()).tourId === tourId,
       }),
   };
 }

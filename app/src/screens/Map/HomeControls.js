@@ -30,6 +30,7 @@ export function HomeControls({ isUnderway }) {
 
   return (
     <MapControls
+      isCramped={isUnderway}
       bar={!isUnderway && <SearchPill {...search} />}
       notices={
         <>

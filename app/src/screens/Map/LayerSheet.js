@@ -26,7 +26,6 @@ export function LayerSheet({ onClose }) {
 
   return (
     <Sheet
-      eyebrow={t('map.label')}
       title={t('map.layers.title')}
       onClose={onClose}
       actions={
@@ -37,7 +36,7 @@ export function LayerSheet({ onClose }) {
             label={t('map.layers.legend')}
             onPress={openLegend}
           />
-          <PillButton kind="ink" label={t('common.done')} onPress={onClose} />
+          <PillButton label={t('common.done')} onPress={onClose} />
         </ButtonRow>
       }
     >

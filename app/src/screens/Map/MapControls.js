@@ -14,7 +14,7 @@ export function useControlsPadding() {
 }
 
 /** Lays out what floats over a map: a bar with notices under it, buttons down the right, actions. */
-export function MapControls({ bar, notices, buttons, actions }) {
+export function MapControls({ bar, notices, buttons, actions, isCramped = false }) {
   const insets = useScreenInsets();
   const bottom = usePanelOverlap() + MAP_FOOT_DP;
   const statusBarFrame = {
@@ -34,7 +34,7 @@ export function MapControls({ bar, notices, buttons, actions }) {
         </View>
         <View style={styles.column}>{buttons}</View>
       </View>
-      <View style={[styles.row, styles.actions]}>{actions}</View>
+      <View style={[styles.row, styles.actions, isCramped && styles.besideButtons]}>{actions}</View>
     </View>
   );
 }
@@ -49,4 +49,5 @@ const styles = StyleSheet.create({
   column: loose,
   row: { ...loose, flexDirection: 'row', alignItems: 'center' },
   actions: { justifyContent: 'flex-end' },
+  besideButtons: { marginRight: sizes.target + spacing.sm },
 });

@@ -40,7 +40,11 @@ export function OptionsSheet({ onClose }) {
         title: t('planner.closeLoop'),
         onPress: () => actions.add(waypoints[0]),
       },
-    waypoints.length > 0 && { icon: Trash, title: t('planner.discard.action'), onPress: discard },
+    (waypoints.length > 0 || isEditing) && {
+      icon: Trash,
+      title: t('planner.discard.action'),
+      onPress: discard,
+    },
   ];
 
   return (
