@@ -4,8 +4,8 @@ import FlatQueue from 'flatqueue';
 const WRONG_WAY_FACTOR = 10;
 
 /**
- * Turns a route's ways into points `{position, order, isSpan, links}`. `links` maps each neighbour
- * to `{lengthM, isWrongWay}`, and `order` is where the relation first lists the point.
+ * Turns a route's ways into points `{position, order, isSpan, isOneWay, links}`. `links` maps each
+ * neighbour to `{lengthM, isWrongWay}`, and `order` is where the relation first lists the point.
  */
 export function buildRouteGraph(ways) {
   const points = new Map();
@@ -13,9 +13,16 @@ export function buildRouteGraph(ways) {
   function pointAt(position, way) {
     const key = position.join();
     if (!points.has(key))
-      points.set(key, { position, order: points.size, isSpan: true, links: new Map() });
+      points.set(key, {
+        position,
+        order: points.size,
+        isSpan: true,
+        isOneWay: true,
+        links: new Map(),
+      });
     const point = points.get(key);
     point.isSpan &&= Boolean(way.isSpan);
+    point.isOneWay &&= way.direction !== 0;
     return point;
   }
 

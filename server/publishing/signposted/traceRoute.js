@@ -9,6 +9,8 @@ const MIN_GAP_M = 60;
 const MAX_SCRAP_M = 100;
 // The rest of a loop is worth giving up a spur of at most this share of its length.
 const MAX_SPUR_SHARE = 0.25;
+// A one-way branch that is longer than this share of the line is the other half of a loop.
+const MAX_RETURN_SHARE = 0.5;
 
 /** Takes the graph apart into paths, each before those that branch off it. */
 function splitIntoPaths(points) {
@@ -29,6 +31,15 @@ function runsBeside(path, section) {
   );
 }
 
+function isReturnBranch(path, section) {
+  return (
+    section.includes(path[0]) &&
+    section.includes(path.at(-1)) &&
+    path.slice(1, -1).every(point => point.isOneWay) &&
+    pathLengthM(path) < MAX_RETURN_SHARE * pathLengthM(section)
+  );
+}
+
 /** The section carried on along a path that leaves it near its end, or null if there is none. */
 function carryOn(section, path) {
   const fork = section.findLastIndex(point => point === path[0] || point === path.at(-1));
@@ -44,7 +55,8 @@ function findSections(paths) {
   const sections = [];
   const branches = [];
   for (const path of paths) {
-    if (sections.some(section => runsBeside(path, section))) continue;
+    if (sections.some(section => runsBeside(path, section) || isReturnBranch(path, section)))
+      continue;
     const joined = sections.find(section => endsOn(path, section));
     const longer =
       joined && (carryOn(joined, path) ?? carryOn(joined.toReversed(), path)?.reverse());

@@ -63,6 +63,17 @@ describe('traceRoute', () => {
     expect(segments).toEqual([line([0, 0], [1, 0], [1.5, 0.1], [2, 0], [3, 0])]);
   });
 
+  it('does not turn back along the other branch of a wide split near its end', () => {
+    const segments = trace(
+      way([0, 0], [20, 0]),
+      forward([20, 0], [22, 0.5], [24, 0]),
+      forward([24, 0], [22, -0.5], [20, 0]),
+      way([24, 0], [25, 0]),
+    );
+
+    expect(segments).toEqual([line([0, 0], [20, 0], [22, 0.5], [24, 0], [25, 0])]);
+  });
+
   it('does not take two carriageways that meet at both ends for a loop', () => {
     const segments = trace(forward([0, 0], [1, 0.02], [2, 0]), forward([2, 0], [1, -0.02], [0, 0]));
 
