@@ -13,8 +13,9 @@ const MIN_MOVE_M = 10;
 const MAX_MOVE_M = 150;
 
 /**
- * A rider's progress along a course. `status` is approaching (not yet on the line), onLine or
- * offLine. `wayBack` is the nearest pass while the rider is not on the line.
+ * A rider's progress along a course. `status` is approaching (not yet on the line), onLine,
+ * offLine, or arrived (gone on from its end). `wayBack` is the nearest pass while there is a line
+ * to get to.
  */
 export function startProgress(alongM = 0) {
   return {
@@ -45,12 +46,15 @@ function placeOnLine(progress, passes, position, course) {
 const withSurprise = progress => ({ ...progress, surprisingFixes: progress.surprisingFixes + 1 });
 const isBelieved = progress => progress.surprisingFixes + 1 >= FIXES_TO_BELIEVE;
 
-function advanceOnLine(progress, position, { course, index }) {
+function advanceOnLine(progress, position, { course, index, outlookAt }) {
   const passes = index.passesNear(position, LEAVING_M);
   const movedM = distanceM(progress.matchedPosition, position);
   const isSurprising = passes.length === 0 || movedM > MAX_MOVE_M;
   if (isSurprising && !isBelieved(progress)) return withSurprise(progress);
 
+  if (passes.length === 0 && outlookAt(progress.alongM).hasArrived) {
+    return { ...progress, status: 'arrived', surprisingFixes: 0 };
+  }
   if (passes.length === 0) {
     const wayBack = index.nearestPass(position);
     return { ...progress, status: 'offLine', wayBack, surprisingFixes: 0 };
@@ -62,9 +66,10 @@ function advanceOnLine(progress, position, { course, index }) {
 function advanceOffLine(progress, position, { course, index }) {
   const passes = index.passesNear(position, RETURNING_M);
   if (passes.length === 0) {
-    return { ...progress, wayBack: index.nearestPass(position), surprisingFixes: 0 };
+    const wayBack = progress.status === 'arrived' ? null : index.nearestPass(position);
+    return { ...progress, wayBack, surprisingFixes: 0 };
   }
-  if (progress.status === 'offLine' && !isBelieved(progress)) return withSurprise(progress);
+  if (progress.status !== 'approaching' && !isBelieved(progress)) return withSurprise(progress);
   return placeOnLine(progress, index.passesNear(position, LEAVING_M), position, course);
 }
 

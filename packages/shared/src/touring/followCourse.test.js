@@ -139,6 +139,11 @@ describe('leaving the line', () => {
     expect(endOf(STRAIGHT, path([0, 900], [0, 500])).status).toBe('approaching');
   });
 
+  test('riding on from the finish to a hotel is not leaving', () => {
+    const positions = path([4000, 0], [5000, 0], [5000, 400]);
+    expect(endOf(STRAIGHT, positions)).toMatchObject({ status: 'arrived', wayBack: null });
+  });
+
   test('an inaccurate fix changes nothing', () => {
     const progress = endOf(STRAIGHT, FIRST_KM);
     const fix = { position: at(1100), accuracyM: 31 };
