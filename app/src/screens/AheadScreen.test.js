@@ -31,6 +31,15 @@ test('on a ride, the list begins at the rider', async () => {
   expect(await screen.findByTestId(/^stop-/)).toHaveTextContent(/water.*3\.0 km/);
 });
 
+test('on the ride of one day, the whole tour’s list begins at the rider too', async () => {
+  const app = await launchWithTour({ services: SERVICES });
+  const day = { number: 2, fromM: 4000, toM: 20_000 };
+  await app.store.dispatch(beginRide({ ...EAST_STAGE, day }));
+  passThrough(app, [at(5000)]);
+  await openAhead(app);
+  expect(await screen.findByTestId('stop-water')).toHaveTextContent(/3\.0 km/);
+});
+
 test('a fountain in two overlapping regions is listed once', async () => {
   const app = await launchWithTour({ services: SERVICES });
   await installRegion(app, { id: 'de-other', bbox: bboxAlong(2, 12), services: SERVICES });

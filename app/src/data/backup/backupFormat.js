@@ -75,6 +75,7 @@ export const itinerariesFileSchema = z.array(
     tourId: z.string(),
     isReversed: z.boolean(),
     lengthM: z.number(),
+    sketch: z.array(z.tuple([lonSchema, latSchema, z.number().nullable()])),
     nights: z.array(nightSchema),
     updatedAt: z.number(),
   }),

@@ -3,6 +3,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { launchApp } from '../../../test/launchApp.js';
 import { EAST_TOUR, storeTour } from '../../../test/touring.js';
 import { saveItinerary, selectStoredItinerary } from '../companion/itinerariesSlice.js';
+import { fitItinerary } from '../companion/itinerary.js';
 import { listHighlights, saveHighlightStatement } from '../highlights/highlightRepository.js';
 import { readPlanOutline, savePlanStatements } from '../planner/planRepository.js';
 import { findTour, listTours, readTrack } from '../tours/tourQueries.js';
@@ -95,9 +96,8 @@ describe('on a new phone', () => {
   test('a tour keeps its days', async () => {
     const nights = [{ alongM: 13_000, bed: { type: 'campsite', name: null, offM: 80 } }];
     const oldPhone = await phoneWith();
-    await oldPhone.store.dispatch(
-      saveItinerary({ tourId: EAST_TOUR.id, isReversed: true, lengthM: 30_000, nights }),
-    );
+    const tour = await findTour(oldPhone.services.database, EAST_TOUR.id);
+    await oldPhone.store.dispatch(saveItinerary({ ...fitItinerary(null, tour), nights }));
     const { store } = await moveToNewPhone(oldPhone);
     expect(selectStoredItinerary(store.getState(), EAST_TOUR.id)).toMatchObject({ nights });
   });

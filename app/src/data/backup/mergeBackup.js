@@ -1,5 +1,6 @@
 import { listItineraries, saveItineraryStatement } from '../companion/itineraryRepository.js';
 import { listHighlights, saveHighlightStatement } from '../highlights/highlightRepository.js';
+import { photoFileOf, removePhoto } from '../highlights/photos.js';
 import { savePlanStatements } from '../planner/planRepository.js';
 import { listTours } from '../tours/tourQueries.js';
 import { saveOwnTourStatements } from '../tours/tourStatements.js';
@@ -30,17 +31,14 @@ async function mergeHighlights({ device: { files }, database }, { dir, highlight
   const photoChanges = changes.filter(
     ({ entry, replaces }) => entry.photoPath !== (replaces?.photoPath ?? null),
   );
-  const stored = photoPath => `${files.documentsDir}/${photoPath}`;
 
   // A new photo comes before its row and an old one goes after it, so no row ever lacks its photo.
-  await files.makeDir(stored('photos'));
-  for (const { entry } of photoChanges) {
-    if (entry.photoPath) await files.move(`${dir}/${entry.photoPath}`, stored(entry.photoPath));
+  await files.makeDir(photoFileOf(files, 'photos'));
+  for (const { entry } of photoChanges.filter(change => change.entry.photoPath)) {
+    await files.move(`${dir}/${entry.photoPath}`, photoFileOf(files, entry.photoPath));
   }
   await database.batch(changes.map(({ entry }) => saveHighlightStatement(entry)));
-  for (const { replaces } of photoChanges) {
-    if (replaces?.photoPath) await files.remove(stored(replaces.photoPath));
-  }
+  for (const { replaces } of photoChanges) await removePhoto(files, replaces?.photoPath);
   return changes;
 }
 

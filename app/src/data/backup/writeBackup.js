@@ -1,6 +1,7 @@
 import { packGeometry } from '@radblatt/shared/track/packedGeometry.js';
 import { listItineraries } from '../companion/itineraryRepository.js';
 import { listHighlights } from '../highlights/highlightRepository.js';
+import { photoFileOf } from '../highlights/photos.js';
 import { readPlanOutline } from '../planner/planRepository.js';
 import { findTour, listTours, readTrack } from '../tours/tourQueries.js';
 import {
@@ -31,7 +32,7 @@ function createFolder(files, dir) {
       return entryOf(name);
     },
     async addPhoto(photoPath) {
-      await files.copy(`${files.documentsDir}/${photoPath}`, `${dir}/${photoPath}`);
+      await files.copy(photoFileOf(files, photoPath), `${dir}/${photoPath}`);
       return entryOf(photoPath);
     },
   };
@@ -43,7 +44,7 @@ async function addHighlights({ device: { files }, database }, folder) {
   for (const highlight of await listHighlights(database)) {
     const { photoPath } = highlight;
     // One photo that has gone missing must not stand in the way of saving everything else.
-    const hasPhoto = photoPath && (await files.exists(`${files.documentsDir}/${photoPath}`));
+    const hasPhoto = photoPath && (await files.exists(photoFileOf(files, photoPath)));
     if (hasPhoto) photos.push(await folder.addPhoto(photoPath));
     highlights.push({ ...highlight, photoPath: hasPhoto ? photoPath : null });
   }

@@ -3,7 +3,7 @@ import { fixReceived } from '../position/positionSlice.js';
 import { startUpChanged } from '../system/systemSlice.js';
 import { selectToursRevision } from '../tours/toursSlice.js';
 import { alertOffLine } from './alertOffLine.js';
-import { itinerariesSlice, loadItineraries } from './itinerariesSlice.js';
+import { itinerariesSlice, itinerariesStored, loadItineraries } from './itinerariesSlice.js';
 import { keepRide, resumeRide } from './keepRide.js';
 import { rideSlice } from './rideSlice.js';
 import { catchUpWithTour, followFix } from './rideThunks.js';
@@ -23,7 +23,8 @@ export const startCompanion =
     listen({ actionCreator: fixReceived, effect: ({ payload }) => dispatch(followFix(payload)) });
     listen({
       predicate: (action, state, before) =>
-        selectToursRevision(state) !== selectToursRevision(before),
+        selectToursRevision(state) !== selectToursRevision(before) ||
+        itinerariesStored.match(action),
       effect: () => dispatch(catchUpWithTour()),
     });
     // The first screen does not wait for the line of a ride that was under way.

@@ -12,7 +12,7 @@ export const itinerariesSlice = createSlice({
   },
 });
 
-const { itinerariesStored } = itinerariesSlice.actions;
+export const { itinerariesStored } = itinerariesSlice.actions;
 
 export const selectStoredItinerary = (state, tourId) => state.itineraries[tourId];
 

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-const NO_RIDE = { stage: null, tourName: null, tourLengthKm: null, guide: null, progress: null };
+const NO_RIDE = { stage: null, tourName: null, lineIdentity: null, guide: null, progress: null };
 
 export const rideSlice = createSlice({
   name: 'ride',

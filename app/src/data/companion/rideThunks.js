@@ -2,9 +2,12 @@ import { createGuide } from '@radblatt/shared/touring/createGuide.js';
 import { advanceProgress, startProgress } from '@radblatt/shared/touring/followCourse.js';
 import { selectFix } from '../position/positionSlice.js';
 import { toastShown } from '../toasts/toastSlice.js';
+import { lineIdentityOf } from '../tours/lineIdentity.js';
 import { findTour, readTrack } from '../tours/tourQueries.js';
+import { selectStoredItinerary } from './itinerariesSlice.js';
+import { dayOfStage, fitItinerary } from './itinerary.js';
 import { riddenTourRenamed, rideAdvanced, rideBegan, rideEnded, selectRide } from './rideSlice.js';
-import { trackOfStage } from './trackOfStage.js';
+import { startOfStageM, trackOfStage } from './trackOfStage.js';
 
 export const followFix = fix => (dispatch, getState) => {
   const { guide, progress } = selectRide(getState());
@@ -24,8 +27,9 @@ export const beginRide =
         rideBegan({
           stage,
           tourName: tour.name,
-          tourLengthKm: tour.lengthKm,
-          guide: createGuide(track),
+          lineIdentity: lineIdentityOf(tour),
+          // Frozen, which spares Redux a walk through every point.
+          guide: Object.freeze(createGuide(track)),
           progress: startProgress(alongM),
         }),
       );
@@ -38,22 +42,31 @@ export const beginRide =
     return true;
   };
 
-/** Keeps the ride true to its tour when that is renamed, planned anew or deleted. */
+// The last day ends at the tour's length, which is stored apart from the rounded line.
+const endsOf = day => day && `${Math.round(day.fromM)} ${Math.round(day.toM)}`;
+
+/**
+ * Keeps the ride true to its tour when that is renamed, planned anew, split anew or deleted. If the
+ * day is no more, the ride goes on along the whole tour.
+ */
 export const catchUpWithTour =
   () =>
   async (dispatch, getState, { database }) => {
-    const { stage, tourLengthKm, progress } = selectRide(getState());
+    const { stage, lineIdentity, progress } = selectRide(getState());
     if (!stage) return;
     const tour = await findTour(database, stage.tourId);
     if (selectRide(getState()).stage !== stage) return;
-
     if (!tour) {
       dispatch(rideEnded());
-    } else if (tour.lengthKm === tourLengthKm) {
-      dispatch(riddenTourRenamed(tour.name));
-    } else {
-      // The day's ends were measured on the old line, so the ride goes on along the whole tour.
-      const { day, ...wholeTour } = stage;
-      await dispatch(beginRide(wholeTour, (day?.fromM ?? 0) + progress.alongM));
+      return;
     }
+
+    const day = dayOfStage(fitItinerary(selectStoredItinerary(getState(), tour.id), tour), stage);
+    if (lineIdentityOf(tour) === lineIdentity && endsOf(day) === endsOf(stage.day)) {
+      dispatch(riddenTourRenamed(tour.name));
+      return;
+    }
+    const alongTourM = startOfStageM(stage) + progress.alongM;
+    const newStage = { ...stage, day };
+    await dispatch(beginRide(newStage, Math.max(0, alongTourM - startOfStageM(newStage))));
   };

@@ -1,7 +1,10 @@
 import { about, at, lineThrough, trackThrough } from '@radblatt/shared/touring/test/tracks.js';
 import { waitFor } from '@testing-library/react-native';
 import { EAST_STAGE, launchWithTour, passThrough, storeTour } from '../../../test/touring.js';
+import { findTour } from '../tours/tourQueries.js';
 import { deleteTour } from '../tours/tourThunks.js';
+import { saveItinerary } from './itinerariesSlice.js';
+import { fitItinerary } from './itinerary.js';
 import { rideEnded, selectIsRiding, selectRide } from './rideSlice.js';
 import { beginRide } from './rideThunks.js';
 
@@ -88,4 +91,34 @@ test('the ride takes the new line when its tour is planned anew', async () => {
   const app = await riding();
   await storeTour(app, { track: trackThrough([0, 0], [0, 8000]) });
   await waitFor(() => expect(rideOf(app).guide.course.lengthM).toEqual(about(8000)));
+});
+
+describe('on the first of two days', () => {
+  async function sleepAt(app, alongM) {
+    const tour = await findTour(app.services.database, EAST_STAGE.tourId);
+    const nights = [{ alongM, bed: null }];
+    await app.store.dispatch(saveItinerary({ ...fitItinerary(null, tour), nights }));
+  }
+
+  async function ridingFirstDay() {
+    const app = await launchWithTour({ mappedKm: 0 });
+    await sleepAt(app, 15_000);
+    const day = { number: 1, fromM: 0, toM: 15_000 };
+    await app.store.dispatch(beginRide({ ...EAST_STAGE, day }));
+    return app;
+  }
+
+  test('moving the overnight stop moves the end of the ride', async () => {
+    const app = await ridingFirstDay();
+    await sleepAt(app, 12_000);
+    await waitFor(() => expect(rideOf(app).guide.course.lengthM).toEqual(about(12_000)));
+  });
+
+  test('a line that changes by a few metres leaves the rider on that day', async () => {
+    const app = await ridingFirstDay();
+    const oldGuide = rideOf(app).guide;
+    await storeTour(app, { track: trackThrough([0, 0], [30_020, 0]) });
+    await waitFor(() => expect(rideOf(app).guide !== oldGuide).toBe(true));
+    expect(rideOf(app).guide.course.lengthM).toEqual(about(15_000));
+  });
 });

@@ -10,3 +10,6 @@ export function trackOfStage(tourTrack, { isReversed, day }) {
   const directed = isReversed ? reverseTrack(tourTrack) : tourTrack;
   return day ? cutCourse(createCourse(directed), day.fromM, day.toM) : directed;
 }
+
+/** How far along the tour a stage begins. */
+export const startOfStageM = ({ day }) => day?.fromM ?? 0;

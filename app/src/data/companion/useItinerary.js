@@ -4,13 +4,10 @@ import { saveItinerary, selectStoredItinerary } from './itinerariesSlice.js';
 import { fitItinerary, turnRound } from './itinerary.js';
 
 /** The direction and the nights that the rider has chosen for a tour, and ways to change them. */
-export function useItinerary({ id: tourId, lengthKm }) {
+export function useItinerary(tour) {
   const dispatch = useDispatch();
-  const stored = useSelector(state => selectStoredItinerary(state, tourId));
-  const itinerary = useMemo(
-    () => fitItinerary(stored, { tourId, lengthM: lengthKm * 1000 }),
-    [stored, tourId, lengthKm],
-  );
+  const stored = useSelector(state => selectStoredItinerary(state, tour.id));
+  const itinerary = useMemo(() => fitItinerary(stored, tour), [stored, tour]);
 
   return {
     ...itinerary,

@@ -3,6 +3,7 @@ export const companionSchema = [
     tour_id TEXT PRIMARY KEY,
     is_reversed INTEGER NOT NULL,
     length_m REAL NOT NULL,
+    sketch TEXT NOT NULL,
     nights TEXT NOT NULL,
     updated_at INTEGER NOT NULL
   )`,
