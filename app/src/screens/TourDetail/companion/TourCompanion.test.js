@@ -4,13 +4,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { regionOf } from '../../../../test/regions.js';
 import { renderPiece } from '../../../../test/renderApp.js';
 import { bboxAlong, EAST_TOUR, launchWithTour } from '../../../../test/touring.js';
+import { sketchOf } from '../../../data/tours/sketch.js';
 import { TourCompanion } from './TourCompanion.js';
 
-const show = options =>
-  renderPiece(
-    <TourCompanion tour={{ id: EAST_TOUR.id, lengthKm: 30 }} track={EAST_TOUR.track} />,
-    options,
-  );
+const TOUR = { id: EAST_TOUR.id, lengthKm: 30, sketch: sketchOf(EAST_TOUR.track) };
+
+const show = options => renderPiece(<TourCompanion tour={TOUR} track={EAST_TOUR.track} />, options);
 
 test('it says when the whole line is covered', async () => {
   await show({ app: await launchWithTour() });
@@ -34,6 +33,15 @@ test('it offers the fewest regions that cover the line', async () => {
   fireEvent.press(await screen.findByText('No offline map for 30.0 km'));
   const rows = await screen.findAllByTestId(/^region-de-/);
   expect(rows.map(row => row.props.testID)).toEqual(['region-de-west', 'region-de-east']);
+});
+
+test('a region that has to be bought shows its price', async () => {
+  const regions = [regionOf({ productId: 'region.de_kempten', bbox: bboxAlong(-1, 31) })];
+  await show({
+    prepare: app => app.controls.server.answer(catalogueEndpoint, () => ({ regions, tours: [] })),
+  });
+  fireEvent.press(await screen.findByText('No offline map for 30.0 km'));
+  expect(await screen.findByRole('button', { name: /^Buy Kempten for/ })).toBeOnTheScreen();
 });
 
 test('it names the longest stretch with no water or food', async () => {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
 import { Notice } from '../../../components/Notice.js';
 import { Sheet } from '../../../components/Sheet.js';
+import { useFreshPrices } from '../../../data/billing/useFreshPrices.js';
 import { useNeededRegions } from '../../../data/companion/useNeededRegions.js';
 import { useIsOnline } from '../../../data/system/useIsOnline.js';
 import { useGoToTab } from '../../../navigation/useGoToTab.js';
@@ -15,6 +16,7 @@ export function TourMapsSheet({ positions, coverageText, onClose }) {
   const goToTab = useGoToTab();
   const isOnline = useIsOnline();
   const regions = useNeededRegions(positions);
+  useFreshPrices();
   const isOffered = position => regions.some(({ drawnBbox }) => bboxContains(drawnBbox, position));
 
   return (
