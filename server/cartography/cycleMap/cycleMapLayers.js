@@ -6,7 +6,14 @@ import { railways } from '../themes/railways.js';
 import { routeBands, signpostRules } from '../themes/signedRoutes.js';
 import { symbolRules } from '../themes/symbols.js';
 import { waters, waterways } from '../themes/water.js';
-import { busyRoads, closedRoads, lesserWays, quietWays, roadsidePaths } from '../themes/ways.js';
+import {
+  busyRoads,
+  closedRoads,
+  lesserWays,
+  quietWays,
+  roadsidePaths,
+  tunnels,
+} from '../themes/ways.js';
 
 const marks = {
   name: 'marks',
@@ -22,6 +29,7 @@ export const cycleMapLayers = [
   waterways(),
   waters(),
   borders,
+  tunnels,
   lesserWays,
   closedRoads,
   routeBands,

@@ -25,7 +25,8 @@ async function drawRelief(terrain, box) {
 
 /** The cycle map of the live import. Blocks of any size and position join without a seam. */
 export async function openCycleMap({ databaseUrl, terrainDir }) {
-  const terrain = openTerrain(terrainDir);
+  // A block touches four terrain tiles at most.
+  const terrain = openTerrain(terrainDir, { maxTiles: 4 });
   const map = await loadMap(withPostgisSources(cycleMapLayers, databaseUrl));
 
   return {

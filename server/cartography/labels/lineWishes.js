@@ -26,7 +26,7 @@ export function riverWishes(rivers) {
     wishesAlong(points, {
       mark: { kind: 'river', text: shortName(name) },
       smoothing: 2,
-      offsets: isWide ? [0] : [9, -9],
+      offsets: isWide ? [0] : [9, -9, 13, -13],
       spacing: { [`river ${name}`]: 300 },
       maxInk: 10,
     }),

@@ -62,7 +62,7 @@ export function routeNameWishes(edges) {
     wishesAlong(points, {
       mark: { kind: 'route', text },
       smoothing: 3,
-      offsets: [12, -12],
+      offsets: [13, -13],
       spacing: { route: 120, [`route ${text}`]: 480 },
       maxInk: 16,
     }),

@@ -30,15 +30,9 @@ const QUERIES = {
     FROM ${schema}.ways
     WHERE ${IS_IN_AREA} AND (kind <> 'driveway' OR network IS NOT NULL)
     ORDER BY way_id`,
-  routes: schema => `
-    SELECT relation_id AS id, network, ref, name FROM ${schema}.routes
-    WHERE NOT is_junction_link AND relation_id IN (
-      SELECT relation_id FROM ${schema}.route_ways JOIN ${schema}.ways USING (way_id)
-      WHERE ${IS_IN_AREA} AND network IS NOT NULL
-    )`,
   places: schema => `
     SELECT name, ele, ${COORDINATES} AS geometry,
-      CASE WHEN type = 'lake' AND importance >= ${LAKE_IMPORTANCE.large} THEN 'largeLake' ELSE type END
+      CASE WHEN type = 'lake' AND importance >= ${LAKE_IMPORTANCE.large} THEN 'largeLake' ELSE type END AS type
     FROM ${schema}.places
     WHERE ${IS_IN_AREA} AND type <> 'street'
       AND (type <> 'lake' OR importance >= ${LAKE_IMPORTANCE.named})
@@ -74,9 +68,17 @@ function withCoordinates(row) {
   return row;
 }
 
-/** A sheet with all that lies in its area, in dp. */
-export async function readSheet({ pool, schema }, sheet) {
-  const corners = sheet.area.map(dp => dp * METRES_PER_DP);
+/** The signed routes that can have a shield or a name, by their ids. */
+export async function readRoutes({ pool, schema }) {
+  const { rows } = await pool.query(
+    `SELECT relation_id AS id, network, ref, name FROM ${schema}.routes WHERE NOT is_junction_link`,
+  );
+  return new Map(rows.map(route => [route.id, route]));
+}
+
+/** All that lies in a sheet's area, with coordinates in dp. */
+export async function readSheet({ pool, schema }, area, routesById) {
+  const corners = area.map(dp => dp * METRES_PER_DP);
   const lists = await Promise.all(
     Object.entries(QUERIES).map(async ([name, query]) => {
       const { rows } = await pool.query(query(schema), corners);
@@ -84,10 +86,9 @@ export async function readSheet({ pool, schema }, sheet) {
     }),
   );
 
-  const { routes, ...features } = Object.fromEntries(lists);
-  const routesById = new Map(routes.map(route => [route.id, route]));
+  const features = Object.fromEntries(lists);
   for (const way of features.ways) {
     way.routes = way.routeIds?.flatMap(id => routesById.get(id) ?? []) ?? [];
   }
-  return { ...sheet, ...features };
+  return features;
 }

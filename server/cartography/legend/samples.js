@@ -1,5 +1,6 @@
 /** What the legend shows. A sample lists made-up features under the names of the map's layers. */
 
+import { range } from 'd3-array';
 import { toGeometry } from '../lines/toGeometry.js';
 import { palette } from '../palette.js';
 import { SIGNS } from '../themes/symbols.js';
@@ -13,10 +14,14 @@ const across = (reach = 40, y = 0) =>
   ]);
 const at = (x, y) => toGeometry([[x, y]]);
 
-function patch(reachX, reachY) {
-  const [bottom, top] = [-reachY, reachY].map(y => across(reachX, y).coordinates);
-  return { type: 'Polygon', coordinates: [[...bottom, ...top.toReversed(), bottom[0]]] };
+function oval(reachX, reachY) {
+  const points = range(0, 2 * Math.PI, 0.1).map(turn => [
+    reachX * Math.cos(turn),
+    reachY * Math.sin(turn),
+  ]);
+  return { type: 'Polygon', coordinates: [toGeometry([...points, points[0]]).coordinates] };
 }
+const EVERYWHERE = oval(50, 50);
 
 const lineOf = columns => ({ geometry: across(), ...columns });
 const way = (rank, traffic, columns) => lineOf({ rank, traffic, surface: 'paved', ...columns });
@@ -70,20 +75,20 @@ export const SAMPLES_BY_SECTION = {
   },
   ways: {
     railTrail: carFree({ is_rail_trail: true }),
-    tunnel: carFree({ is_tunnel: true }),
+    tunnel: { tunnels: [way('quiet', 'none')] },
     steps: { ...carFree(), ...steps },
-    ferry: { waters: [{ has_shore: true, geometry: patch(40, 24) }], ...lesser('ferry'), ...ferry },
+    ferry: { waters: [{ has_shore: true, geometry: EVERYWHERE }], ...lesser('ferry'), ...ferry },
     street: lesser('street'),
     railway: { railways: [lineOf({ is_tunnel: false })] },
   },
   services,
   land: {
     ...samplesOf(Object.keys(palette.cover), cover => ({
-      landCover: [{ cover, geometry: patch(40, 24) }],
+      landCover: [{ cover, geometry: EVERYWHERE }],
     })),
     lake: {
       waterways: [lineOf({ kind: 'river' })],
-      waters: [{ has_shore: true, geometry: patch(16, 11) }],
+      waters: [{ has_shore: true, geometry: oval(19, 11) }],
     },
     country: { borders: [lineOf({ admin_level: 2 })] },
     state: { borders: [lineOf({ admin_level: 4 })] },

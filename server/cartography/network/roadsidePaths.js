@@ -15,9 +15,8 @@ const ROW = { maxGap: 3, minLength: 6 };
 
 const isPath = ({ way }) =>
   ['cycleway', 'path', 'track', 'footway'].includes(way.kind) &&
-  way.surface === 'paved' &&
   isGoodToRide(way) &&
-  !way.isRailTrail;
+  (way.surface === 'paved' || way.kind === 'cycleway' || Boolean(way.network));
 
 /** Posts at even steps along roads, on which a path can be noted on the left or the right. */
 function postRoads(roadEdges) {

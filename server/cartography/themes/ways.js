@@ -8,8 +8,12 @@ const EDGES_WIDTH = 1;
 
 const DASHES_BY_SURFACE = { firm: [5.4, 1.6], rough: [2.4, 3.2], unknown: [6, 1.8, 1.2, 1.8] };
 
+// One tick in the middle of each dash of a firm surface.
+const SLEEPERS = [0, 2.1, 1.2, 3.7];
+
 const waysOf = (...ranks) => `
-  SELECT * FROM geo.map_ways WHERE geom && !bbox! AND rank IN ('${ranks.join("', '")}')
+  SELECT * FROM geo.map_ways
+  WHERE geom && !bbox! AND rank IN ('${ranks.join("', '")}') AND is_tunnel IS NOT TRUE
   ORDER BY is_link DESC, traffic DESC, geom`;
 
 /** Colour says how much traffic there is, and the pattern what the surface is like. */
@@ -23,8 +27,21 @@ function bySurface(match, width) {
   ];
 }
 
-/** Two broken edges with nothing between them. */
-const tunnel = colour => [-1.4, 1.4].map(offset => dashes(colour, 0.7, [2.5, 1.8], { offset }));
+const brokenEdges = colour =>
+  [-1.4, 1.4].map(offset => dashes(colour, 0.8, [2.5, 1.8], { offset }));
+
+export const tunnels = {
+  name: 'tunnels',
+  sql: 'SELECT * FROM geo.map_ways WHERE geom && !bbox! AND is_tunnel ORDER BY geom',
+  passes: [
+    pass([
+      rule({ rank: 'closed' }, ...brokenEdges(palette.closedEdge)),
+      ...Object.entries({ ...palette.traffic, ...palette.roadEdge }).map(([traffic, colour]) =>
+        rule({ traffic }, ...brokenEdges(colour)),
+      ),
+    ]),
+  ],
+};
 
 export const lesserWays = {
   name: 'lesserWays',
@@ -44,12 +61,10 @@ export const closedRoads = {
   sql: waysOf('closed'),
   passes: [
     pass([
-      rule({ is_tunnel: true }, ...tunnel(palette.closedEdge)),
       rule({ is_link: true }, line(palette.closedEdge, LINK_WIDTH + 0.8)),
       rule({}, line(palette.closedEdge, 3.2)),
     ]),
     pass([
-      rule({ is_tunnel: true }),
       rule({ is_link: true }, line(palette.closed, LINK_WIDTH)),
       rule({}, line(palette.closed, 2.2)),
     ]),
@@ -60,18 +75,9 @@ export const quietWays = {
   name: 'quietWays',
   sql: waysOf('quiet', 'gravel'),
   passes: [
+    pass([rule({ rank: 'quiet' }, line(palette.white, WIDTH_BY_TRAFFIC.light + 1.1))]),
+    pass([rule({ is_rail_trail: true }, dashes(palette.traffic.none, 7, SLEEPERS))]),
     pass([
-      rule({ is_tunnel: true }, ...tunnel(palette.traffic.none)),
-      rule({ rank: 'quiet' }, line(palette.white, WIDTH_BY_TRAFFIC.light + 1.1)),
-    ]),
-    pass([
-      rule(
-        { is_rail_trail: true },
-        dashes(palette.traffic.none, 7, [1.2, 5.8], { 'stroke-dashoffset': 4.9 }),
-      ),
-    ]),
-    pass([
-      rule({ is_tunnel: true }),
       ...['none', 'light'].flatMap(traffic => [
         ...bySurface({ traffic, rank: 'gravel' }, GRAVEL_WIDTH),
         ...bySurface({ traffic }, WIDTH_BY_TRAFFIC[traffic]),
@@ -86,13 +92,11 @@ export const busyRoads = {
   passes: [
     pass(
       Object.entries(palette.roadEdge).flatMap(([traffic, colour]) => [
-        rule({ traffic, is_tunnel: true }, ...tunnel(colour)),
         rule({ traffic, is_link: true }, line(colour, LINK_WIDTH + EDGES_WIDTH)),
         rule({ traffic }, line(colour, WIDTH_BY_TRAFFIC[traffic] + EDGES_WIDTH)),
       ]),
     ),
     pass([
-      rule({ is_tunnel: true }),
       ...Object.keys(palette.roadEdge).flatMap(traffic => [
         rule({ traffic, is_link: true }, line(palette.traffic[traffic], LINK_WIDTH)),
         ...bySurface({ traffic }, WIDTH_BY_TRAFFIC[traffic]),
