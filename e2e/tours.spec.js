@@ -66,7 +66,7 @@ test.describe('offline, a signposted route', () => {
     await chart.hover();
     const { x, y, width, height } = await chart.boundingBox();
     await page.mouse.down();
-    await page.mouse.move(x + width + 10, y + height / 2, { steps: 5 });
+    await page.mouse.move(x + width - 0.5, y + height / 2, { steps: 5 });
     await page.mouse.up();
 
     await expect(async () => {

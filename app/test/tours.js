@@ -22,7 +22,7 @@ export function catalogueTour({
   };
 }
 
-export const CAFE = {
+const CAFE = {
   id: 'cafe',
   title: 'Café Klingel',
   note: 'Plum cake',

@@ -46,12 +46,7 @@ export function ElevationChart({ track, height = 132, markedM = null, onMark }) 
   const mark = ({ x }) => onMark?.(sampleAt(x / width));
   // Only a sideways drag marks, so that the panel still scrolls.
   const touch = Gesture.Race(
-    Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX([-4, 4])
-      .failOffsetY([-12, 12])
-      .onUpdate(mark)
-      .onEnd(mark),
+    Gesture.Pan().runOnJS(true).activeOffsetX([-4, 4]).failOffsetY([-12, 12]).onUpdate(mark),
     Gesture.Tap().withTestId('chart-tap').runOnJS(true).onStart(mark),
   );
 

@@ -33,13 +33,13 @@ export async function listAllTours(database) {
   return (await database.all(`SELECT ${SUMMARY_COLUMNS} FROM tours`)).map(summaryOf);
 }
 
-/** The newest tours of one type whose box overlaps `bbox`, as `{id, regionId}`. */
-export function listToursWithin(database, { type, bbox: [west, south, east, north], limit }) {
+/** The tours of one type whose box overlaps `bbox`, newest first, as `{id, regionId}`. */
+export function listToursWithin(database, { type, bbox: [west, south, east, north] }) {
   return database.all(
     `SELECT id, region_id AS regionId FROM tours
      WHERE type = ? AND east >= ? AND north >= ? AND west <= ? AND south <= ?
-     ORDER BY created_at DESC, id LIMIT ?`,
-    [type, west, south, east, north, limit],
+     ORDER BY created_at DESC, id`,
+    [type, west, south, east, north],
   );
 }
 

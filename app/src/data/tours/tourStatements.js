@@ -76,14 +76,12 @@ export function saveOwnTourStatements({ track, ...fields }) {
 /** Stores a region's tours as the catalogue sends them, and deletes those it no longer has. */
 export async function replaceRegionToursStatements(regionId, catalogueTours) {
   const letOthersRun = createPacer();
-  // Deleting a tour also deletes what hangs on it, such as its days, so those that stay are
-  // replaced in place and only the rest are deleted.
-  const statements = [["UPDATE tours SET type = 'outdated' WHERE region_id = ?", [regionId]]];
+  const statements = removeRegionToursStatements(regionId);
   for (const { geometry, segmentStarts, ...tour } of catalogueTours) {
     const track = { geometry, segmentStarts };
     statements.push(...(await saveStatements({ ...tour, regionId }, track, letOthersRun)));
   }
-  return [...statements, ["DELETE FROM tours WHERE type = 'outdated'", []]];
+  return statements;
 }
 
 export function removeRegionToursStatements(regionId) {

@@ -7,7 +7,6 @@ import { isTourAvailable } from './tourRegions.js';
 // Years of rides from one front door would bury the map, so only the newest are drawn.
 const MAX_OWN_TOURS = 6;
 const MAX_EXPERT_TOURS = 18;
-const MAX_ROUTES_AT_A_TAP = 200;
 
 async function listAvailable(database, usableRegionIds, query) {
   const tours = await listToursWithin(database, query);
@@ -16,8 +15,8 @@ async function listAvailable(database, usableRegionIds, query) {
 
 /** The tours that are drawn over an area. Signposted routes are part of the cycle map itself. */
 export async function listDrawnTours(database, { area, usableRegionIds }) {
-  const list = (type, limit) =>
-    listAvailable(database, usableRegionIds, { type, bbox: area, limit });
+  const list = async (type, most) =>
+    (await listAvailable(database, usableRegionIds, { type, bbox: area })).slice(0, most);
   return [...(await list('expert', MAX_EXPERT_TOURS)), ...(await list('own', MAX_OWN_TOURS))];
 }
 
@@ -27,7 +26,6 @@ export async function findTappedTours(database, tap) {
   const routeQuery = {
     type: 'signposted',
     bbox: growBbox([...position, ...position], reachM),
-    limit: MAX_ROUTES_AT_A_TAP,
   };
   const routes =
     zoom < CYCLE_MAP_MIN_ZOOM ? [] : await listAvailable(database, usableRegionIds, routeQuery);
