@@ -18,7 +18,8 @@ function readAddress(address) {
  */
 export function completeDatabaseUrl(address) {
   const { host, user } = readAddress(address);
-  const hostname = encodeURIComponent(host);
+  // A `host` parameter overrides the host name, and pg misreads a socket that is named twice.
+  const hostname = /[?&]host=/.test(address) ? 'localhost' : encodeURIComponent(host);
   // PostgreSQL allows a user without a host, and a URL does not.
   const url = new URL(address.replace('@/', `@${hostname}/`));
   url.hostname ||= hostname;

@@ -15,5 +15,9 @@ it('names a user where the address has none', () => {
 it('keeps a socket that is given beside a user with no host', () => {
   const { href } = new URL(completeDatabaseUrl('postgresql://editor@/radblatt?host=/run/db'));
 
-  expect(new pg.Client(href)).toMatchObject({ user: 'editor', host: '/run/db' });
+  expect(new pg.Client(href)).toMatchObject({
+    user: 'editor',
+    host: '/run/db',
+    database: 'radblatt',
+  });
 });
