@@ -9,7 +9,7 @@ import { LoadingState } from '../../components/LoadingState.js';
 import { resultKeyOf } from '../../data/search/rankNames.js';
 import { ResultRow } from './ResultRow.js';
 
-export function SearchResults({ query, search: { status, results, retry }, onChoose }) {
+export function SearchResults({ query, search: { status, results, isOffline, retry }, onChoose }) {
   const { t } = useTranslation();
   const isSearching = status === 'searching';
 
@@ -29,7 +29,7 @@ export function SearchResults({ query, search: { status, results, retry }, onCho
       <EmptyState
         icon={SearchX}
         title={t('search.nothing', { query })}
-        message={t('search.nothingAdvice')}
+        message={t(isOffline ? 'search.nothingAdviceOffline' : 'search.nothingAdvice')}
       />
     );
   }

@@ -38,12 +38,7 @@ export function HighlightSheet({ highlight, onClose }) {
         name={highlight.title}
         onDelete={() => dispatch(deleteHighlight(highlight)).then(onClose)}
       />
-      <PillButton
-        kind="ink"
-        icon={Route}
-        label={t('tours.map.planFromHere')}
-        onPress={planFromHere}
-      />
+      <PillButton icon={Route} label={t('tours.map.planFromHere')} onPress={planFromHere} />
     </ButtonRow>
   );
 
