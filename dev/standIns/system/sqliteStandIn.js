@@ -29,7 +29,7 @@ export async function createSqliteStandIn({ os, disk, sqlJs }) {
   function readRows(database, sql, values = []) {
     if (TOO_NEW_FOR_ANDROID.test(sql)) throw new Error(`syntax error in SQLite 3.9: ${sql}`);
     if (values.length > MAX_PARAMETERS) throw new Error('too many SQL variables');
-    if (faults.isDiskFull && /^\s*(INSERT|UPDATE|CREATE)\b/i.test(sql)) {
+    if (faults.isDiskFull && /^\s*(INSERT|UPDATE|DELETE|CREATE)\b/i.test(sql)) {
       throw new Error('database or disk is full');
     }
     const isBoundAsText = os === 'android' && !isWrite(sql);

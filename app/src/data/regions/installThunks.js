@@ -1,5 +1,5 @@
 import { deleteDownloadStatement } from '../downloads/downloadRepository.js';
-import { cancelDownloads } from '../downloads/downloadThunks.js';
+import { cancelDownloads, saveQueue } from '../downloads/downloadThunks.js';
 import { toastShown } from '../toasts/toastSlice.js';
 import { toursChanged } from '../tours/toursSlice.js';
 import {
@@ -45,11 +45,18 @@ export const deleteRegion =
   regionId =>
   async (dispatch, getState, { database }) => {
     await dispatch(cancelDownloads([regionId]));
+    const statements = uninstallStatements(regionId);
+    const deleteMap = () => dispatch(endInstall(regionId, regionRemoved(regionId)));
     try {
-      await database.batch(uninstallStatements(regionId));
-    } catch {
-      dispatch(toastShown({ textKey: 'store.toasts.deleteFailed', tone: 'danger' }));
-      return;
+      await database.batch(statements);
+      await deleteMap();
+    } catch (error) {
+      if (!error.isDiskFull) {
+        dispatch(toastShown({ textKey: 'store.toasts.deleteFailed', tone: 'danger' }));
+        return;
+      }
+      // Even a DELETE needs room for SQLite's journal, so here the map has to go first.
+      await deleteMap();
+      await dispatch(saveQueue(statements));
     }
-    await dispatch(endInstall(regionId, regionRemoved(regionId)));
   };

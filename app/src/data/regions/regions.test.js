@@ -78,6 +78,13 @@ test('deleting a download removes its files and its tours', async () => {
   expect([await shop.mapFolders(), await tourNames(shop)]).toEqual([[], []]);
 });
 
+test('a download can be deleted when the disk is too full for the database', async () => {
+  const shop = await shopWithKempten();
+  shop.controls.sqlite.setDiskFull(true);
+  await shop.dispatch(deleteRegion('kempten'));
+  expect([await shop.mapFolders(), shop.usableIds()]).toEqual([[], []]);
+});
+
 test('a downloaded region that leaves the catalogue stays usable and listed', async () => {
   const shop = await shopWithKempten();
   shop.controls.server.answer(catalogueEndpoint, () => ({ regions: [], tours: [] }));
