@@ -62,6 +62,13 @@ test('reconnecting finds the renewal and brings the maps back', async () => {
   expect(shop.usableIds()).toContain('allgaeu');
 });
 
+test('a subscriber who is online as the period ends keeps the maps', async () => {
+  const shop = await subscriberOnTour();
+  shop.controls.network.setOnline(true);
+  await jest.advanceTimersByTimeAsync(7 * DAY_MS + 1000);
+  expect(shop.usableIds()).toContain('allgaeu');
+});
+
 test('the renewal warning begins a day ahead', async () => {
   const { store } = await subscriberOnTour();
   jest.advanceTimersByTime(6 * DAY_MS - 1);

@@ -4,7 +4,11 @@ import { catalogueSlice } from '../catalogue/catalogueSlice.js';
 import { refreshCatalogue } from '../catalogue/catalogueThunks.js';
 import { downloadsSlice } from '../downloads/downloadsSlice.js';
 import { startQueue } from '../downloads/startQueue.js';
-import { entitlementsSlice } from '../entitlements/entitlementsSlice.js';
+import {
+  clockRead,
+  entitlementsSlice,
+  selectSubscription,
+} from '../entitlements/entitlementsSlice.js';
 import { startEntitlements } from '../entitlements/entitlementThunks.js';
 import { installsSlice } from './installsSlice.js';
 import { isBackInReach } from './isBackInReach.js';
@@ -27,12 +31,17 @@ const catchUp = () => async dispatch => {
   await dispatch(refreshTours());
 };
 
+// Play does not announce a renewal, so the store is asked as the period runs out.
+const isEndOfPeriod = (action, state, before) =>
+  clockRead.match(action) && selectSubscription(before) !== null && !selectSubscription(state);
+
 export const startRegions =
   () =>
   async (dispatch, getState, { device, listen, onStop }) => {
     await Promise.all([dispatch(startEntitlements()), dispatch(loadSavedRegions())]);
 
     onStop(device.billing.watch(() => dispatch(checkPurchases())));
+    listen({ predicate: isEndOfPeriod, effect: () => dispatch(checkPurchases()) });
     listen({ predicate: isBackInReach, effect: () => dispatch(catchUp()) });
     dispatch(catchUp());
     dispatch(startQueue());
