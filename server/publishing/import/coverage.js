@@ -9,6 +9,8 @@ const MAX_HOLE_CELLS = 600;
 
 const LARGE_LAKE_M2 = 1e6;
 const OFFSHORE_MERCATOR_M = 40_000;
+// Dunes and salt marshes have no ways, and would be left as a gap between the land and the sea.
+const SHORE_MERCATOR_M = 3000;
 
 const occupiedCells = schema => `
   SELECT DISTINCT floor(ST_X(spot) * ${CELLS_PER_DEGREE}) AS x, floor(ST_Y(spot) * ${CELLS_PER_DEGREE}) AS y
@@ -87,7 +89,7 @@ export async function findTerrainTiles({ pool, schema, bbox }) {
   return tiles;
 }
 
-/** Where there is a map to draw: the land, the lakes on its edge and the sea off its coast. */
+/** Where there is a map to draw: the land, the lakes on its edge, its shore and the sea off it. */
 export async function findCoverage({ pool, schema }) {
   const { rows } = await pool.query(
     `WITH dry AS (SELECT ST_Transform(geom, 3857) AS geom FROM ${schema}.land),
@@ -102,10 +104,15 @@ export async function findCoverage({ pool, schema }) {
      coastal_sea AS (
        SELECT ST_Intersection(sea.geom, offshore.geom) AS geom
        FROM ${schema}.sea JOIN offshore ON ST_Intersects(sea.geom, offshore.geom)
+     ),
+     near_sea AS (SELECT ST_Union(ST_Expand(geom, $3::float)) AS geom FROM coastal_sea),
+     shore AS (
+       SELECT ST_Intersection(near_sea.geom, ST_Buffer(dry.geom, $3::float, 'join=mitre')) AS geom
+       FROM near_sea, dry WHERE near_sea.geom IS NOT NULL
      )
      SELECT ST_Multi(ST_CollectionExtract(ST_Union(geom), 3)) AS coverage
-     FROM (TABLE dry UNION ALL TABLE lakes UNION ALL TABLE coastal_sea) AS pieces`,
-    [LARGE_LAKE_M2, OFFSHORE_MERCATOR_M],
+     FROM (TABLE dry UNION ALL TABLE lakes UNION ALL TABLE shore UNION ALL TABLE coastal_sea) AS pieces`,
+    [LARGE_LAKE_M2, OFFSHORE_MERCATOR_M, SHORE_MERCATOR_M],
   );
   return rows[0].coverage;
 }

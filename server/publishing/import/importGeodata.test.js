@@ -121,7 +121,7 @@ describe('an import of a coast, with no box', () => {
         ],
         { highway: 'cycleway' },
       ),
-    seaRings: [ring(8, 53.96, 9, 55), ring(-30, 20, -29, 21)],
+    seaRings: [ring(8, 53.972, 9, 55), ring(-30, 20, -29, 21)],
   });
 
   it('covers the land along its ways', async () => {
@@ -134,6 +134,10 @@ describe('an import of a coast, with no box', () => {
 
   it('covers the sea off the coast, which needs no terrain', async () => {
     expect(await isCovered(imported.pool, [8.7, 54.05])).toBe(true);
+  });
+
+  it('covers the pathless shore between the last way and the sea', async () => {
+    expect(await isCovered(imported.pool, [8.7, 53.966])).toBe(true);
   });
 
   it('keeps only the sea near the data', async () => {
