@@ -13,12 +13,21 @@ const REACH_M_BY_KIND = {
 export const STOP_KINDS = Object.keys(REACH_M_BY_KIND);
 export const MAX_REACH_M = Math.max(...Object.values(REACH_M_BY_KIND));
 
-/** Bends bring the line near a place again and again. Of passes close together, the nearest counts. */
+const WAYSIDE_M = 100;
+const MIN_WAY_BACK_M = 500;
+
+/** Bends bring the line near a place again and again. Only a way back passes right by it twice. */
+function isNewVisit(last, pass, reachM) {
+  const isWayside = Math.max(last.offM, pass.offM) <= WAYSIDE_M;
+  return pass.alongM - last.alongM > (isWayside ? MIN_WAY_BACK_M : 3 * reachM);
+}
+
+/** Of the passes of one visit, the nearest counts. */
 function distinctPasses(passes, reachM) {
   const distinct = [];
   for (const pass of passes) {
     const last = distinct.at(-1);
-    if (!last || pass.alongM - last.alongM > 3 * reachM) distinct.push(pass);
+    if (!last || isNewVisit(last, pass, reachM)) distinct.push(pass);
     else if (pass.offM < last.offM) distinct[distinct.length - 1] = pass;
   }
   return distinct;

@@ -31,6 +31,11 @@ test('a fountain passed out and back is there twice', () => {
   expect(stops).toMatchObject([{ alongM: about(1000) }, { alongM: about(9000) }]);
 });
 
+test('a fountain shortly before the turning point is there on the way back too', () => {
+  const stops = stopsOn(trackThrough([0, 0], [5000, 0], [0, 0]), placeAt('water', 4000, 10));
+  expect(stops).toMatchObject([{ alongM: about(4000) }, { alongM: about(6000) }]);
+});
+
 test('a place inside a bend is there once, at its nearest', () => {
   const bend = trackThrough([0, 0], [1000, 0], [1000, 1000]);
   expect(stopsOn(bend, placeAt('food', 900, 200))).toMatchObject([{ offM: about(100) }]);
