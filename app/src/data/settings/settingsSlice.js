@@ -1,6 +1,7 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { chooseLocale } from '../../i18n/chooseLocale.js';
 import { createFormat } from '../../i18n/createFormat.js';
+import { foregroundChanged } from '../system/systemSlice.js';
 import { toastShown } from '../toasts/toastSlice.js';
 
 const STORAGE_KEY = 'settings';
@@ -55,10 +56,21 @@ export const changeSettings =
     }
   };
 
+/** Android keeps the app running when the device's language changes. */
+const readDeviceLocales =
+  () =>
+  (dispatch, getState, { device, i18n }) => {
+    const locales = device.locale.preferred();
+    if (JSON.stringify(locales) === JSON.stringify(getState().settings.deviceLocales)) return;
+    dispatch(deviceLocalesRead(locales));
+    i18n.changeLanguage(selectLocale(getState()).language);
+  };
+
 export const startSettings =
   () =>
-  async (dispatch, getState, { device, i18n }) => {
-    dispatch(deviceLocalesRead(device.locale.preferred()));
+  async (dispatch, getState, { device, i18n, listen }) => {
+    dispatch(readDeviceLocales());
+    listen({ actionCreator: foregroundChanged, effect: () => dispatch(readDeviceLocales()) });
     dispatch(settingsChanged(await device.keyValue.read(STORAGE_KEY)));
     await i18n.changeLanguage(selectLocale(getState()).language);
   };

@@ -6,6 +6,14 @@ test('a German device gets German texts', async () => {
   expect(services.i18n.t('common.back')).toBe('Zurück');
 });
 
+test('the app follows a device language that changes while it is in the background', async () => {
+  const { services, controls } = await launchApp();
+  controls.lifecycle.setForeground(false);
+  services.device.locale.preferred = () => [{ languageCode: 'de', countryCode: 'DE' }];
+  controls.lifecycle.setForeground(true);
+  expect(services.i18n.t('common.back')).toBe('Zurück');
+});
+
 test('a chosen language outlasts a restart', async () => {
   const app = await launchApp();
   await app.store.dispatch(changeSettings({ language: 'de' }));
