@@ -46,9 +46,11 @@ export const {
   interruptionEnded,
 } = downloadsSlice.actions;
 
-export const { selectAll: selectDownloads, selectById: selectDownload } = adapter.getSelectors(
-  state => state.downloads,
-);
+export const {
+  selectAll: selectDownloads,
+  selectEntities: selectDownloadsById,
+  selectById: selectDownload,
+} = adapter.getSelectors(state => state.downloads);
 
 /** Whether the queue is waiting for the network or the server to come back. */
 export const selectIsInterrupted = state =>

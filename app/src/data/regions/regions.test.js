@@ -1,6 +1,7 @@
 import { catalogueEndpoint } from '@radblatt/shared/api/catalogue.js';
 import { launchShop } from '../../../test/launchShop.js';
 import { regionOf } from '../../../test/regions.js';
+import { passThrough } from '../../../test/touring.js';
 import { checkPurchases } from '../billing/billingThunks.js';
 import { refreshCatalogue } from '../catalogue/catalogueThunks.js';
 import { listTours } from '../tours/tourQueries.js';
@@ -9,6 +10,7 @@ import { mapsDir } from './mapFolders.js';
 import { refreshTours } from './refreshTours.js';
 import { readPlaces } from './regionFiles.js';
 import { selectCatalogueRegions, selectUsableRegions } from './regionSelectors.js';
+import { selectRegionsToFetch } from './storeSelectors.js';
 
 const expertTour = name => ({
   id: `kempten-${name}`,
@@ -105,6 +107,13 @@ test('a check of the store leaves the list of usable regions the same object', a
   shop.controls.billing.grant('region.allgaeu');
   await shop.dispatch(checkPurchases());
   expect(selectUsableRegions(shop.store.getState())).toBe(before);
+});
+
+test('a GPS fix does not make “Download all” go through the regions again', async () => {
+  const shop = await shopWithKempten();
+  const before = selectRegionsToFetch(shop.store.getState());
+  passThrough(shop, [[10.3, 47.7]]);
+  expect(selectRegionsToFetch(shop.store.getState())).toBe(before);
 });
 
 test('a region’s places are read from disk once', async () => {

@@ -1,7 +1,17 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { selectPublishedRegions } from '../catalogue/catalogueSlice.js';
-import { selectDownload, selectDownloads } from '../downloads/downloadsSlice.js';
-import { selectEntitlementFor } from '../entitlements/entitlementsSlice.js';
-import { selectInstall } from './installsSlice.js';
+import {
+  selectDownload,
+  selectDownloads,
+  selectDownloadsById,
+} from '../downloads/downloadsSlice.js';
+import { entitlementFor } from '../entitlements/entitlementRules.js';
+import {
+  selectEntitlementFor,
+  selectEntitlements,
+  selectNow,
+} from '../entitlements/entitlementsSlice.js';
+import { selectInstall, selectInstallsById } from './installsSlice.js';
 import { selectInstalledRegions } from './regionSelectors.js';
 import { regionStatus } from './regionStatus.js';
 
@@ -19,10 +29,19 @@ export const selectRegionStatus = (state, region) =>
   });
 
 /** What "Download all" would queue. */
-export const selectRegionsToFetch = state =>
-  selectPublishedRegions(state).filter(region =>
-    FETCHING_ACTIONS.includes(selectRegionStatus(state, region).action),
-  );
+export const selectRegionsToFetch = createSelector(
+  [selectPublishedRegions, selectEntitlements, selectNow, selectInstallsById, selectDownloadsById],
+  (regions, held, now, installs, downloads) =>
+    regions.filter(region => {
+      const { action } = regionStatus({
+        region,
+        entitlement: entitlementFor(region, held, now),
+        install: installs[region.id],
+        download: downloads[region.id],
+      });
+      return FETCHING_ACTIONS.includes(action);
+    }),
+);
 
 export const selectMapBytes = state =>
   totalPackageBytes(selectInstalledRegions(state)) +
