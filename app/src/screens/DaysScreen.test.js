@@ -1,14 +1,13 @@
 import { readGpx } from '@radblatt/shared/gpx/readGpx.js';
 import { at, placeAt } from '@radblatt/shared/touring/test/tracks.js';
 import { measureTrack } from '@radblatt/shared/track/measureTrack.js';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../test/renderApp.js';
 import { EAST_TOUR, launchWithTour } from '../../test/touring.js';
+import { press } from '../../test/tours.js';
 
 const BEDS = [placeAt('campsite', 13_000), placeAt('lodging', 20_000)];
 const ROUTE = { name: 'Days', params: { tourId: EAST_TOUR.id } };
-
-const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function splitInTwo() {
   const app = await renderApp({ app: await launchWithTour({ services: BEDS }), route: ROUTE });
@@ -24,13 +23,13 @@ test('the first day ends at the campsite', async () => {
 
 test('each day has its own figures', async () => {
   await splitInTwo();
-  fireEvent.press(screen.getByRole('radio', { name: 'Day 2' }));
+  await press('Day 2', 'radio');
   expect(await screen.findByLabelText('Length: 17.0 km')).toBeOnTheScreen();
 });
 
 test('the distance for a day decides the number of days', async () => {
   await renderApp({ app: await launchWithTour(), route: ROUTE });
-  fireEvent.press(await screen.findByRole('radio', { name: 'km a day' }));
+  await press('km a day', 'radio');
   for (let km = 60; km > 10; km -= 5) await press('Fewer');
   expect(screen.getByRole('button', { name: 'Split into 3 days' })).toBeEnabled();
 });
@@ -38,7 +37,7 @@ test('the distance for a day decides the number of days', async () => {
 test('a night moves to another bed', async () => {
   await splitInTwo();
   await press('Move overnight stop');
-  fireEvent.press(await screen.findByTestId('stop-lodging'));
+  await fireEventAsync.press(await screen.findByTestId('stop-lodging'));
   expect(await screen.findByLabelText('Length: 20.0 km')).toBeOnTheScreen();
 });
 

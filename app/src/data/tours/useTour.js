@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 import { useServices } from '../ServicesContext.js';
 import { useLoaded } from '../useLoaded.js';
+import { lineIdentityOf } from './lineIdentity.js';
 import { findTour, readTrack } from './tourQueries.js';
 import { selectToursRevision } from './toursSlice.js';
 
@@ -19,7 +20,7 @@ export function useTourSummary(tourId) {
 function useTrackOf(tour) {
   const { database } = useServices();
   const tourId = tour?.id;
-  const lineIdentity = tour && `${tour.lengthKm} ${tour.sketch}`;
+  const lineIdentity = tour && lineIdentityOf(tour);
   const load = useCallback(
     async () => lineIdentity && readTrack(database, tourId),
     [database, tourId, lineIdentity],
