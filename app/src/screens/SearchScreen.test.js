@@ -56,6 +56,12 @@ test('a row has the place’s name, type, nearby town and distance', async () =>
   );
 });
 
+test('a row has a distance before the rider is located or has moved the map', async () => {
+  await openSearch({ answer: () => [] });
+  await type('Klingel');
+  expect(await screen.findByRole('button', { name: /Café Klingel/ })).toHaveTextContent(/\d\skm/);
+});
+
 test('a tap on a row centres the map there', async () => {
   const { controls } = await openSearch();
   await type('Wertach');

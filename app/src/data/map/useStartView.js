@@ -18,8 +18,9 @@ export const selectFirstView = createSelector(
   },
 );
 
+export const selectStartView = state => selectLastView(state) ?? selectFirstView(state);
+
 /** Where a new map opens. It is read once, so moving the Map tab renders no other map. */
 export function useStartView() {
-  const state = useStore().getState();
-  return selectLastView(state) ?? selectFirstView(state);
+  return selectStartView(useStore().getState());
 }

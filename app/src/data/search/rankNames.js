@@ -22,7 +22,7 @@ export function rankNames(entries, { query, origin }) {
     const result = {
       ...entry,
       match,
-      distanceM: origin && distanceToEntryM(origin, entry),
+      distanceM: distanceToEntryM(origin, entry),
     };
     byKey.set(resultKeyOf(entry), { result, rank: rankPlace(result) });
   }

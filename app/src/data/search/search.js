@@ -10,7 +10,7 @@ import { searchRegions } from './searchRegions.js';
 /** The server's places, or null if it cannot give them. */
 async function searchServer(api, { query, origin, signal }) {
   // To about 100 m: enough to rank by, and no more than the server has to know.
-  const [lon, lat] = origin?.map(degrees => Number(degrees.toFixed(3))) ?? [];
+  const [lon, lat] = origin.map(degrees => Number(degrees.toFixed(3)));
   try {
     return await api.call(searchEndpoint, { query: { q: query, lat, lon }, signal });
   } catch (error) {
@@ -36,7 +36,7 @@ function mergeWithPlaces(localResults, places, query) {
 
 /**
  * Finds `query` among the local names and the server's places or, when the server gives none, the
- * places of the downloaded regions. Distances are from `origin`, which may be null.
+ * places of the downloaded regions. Distances are from `origin`.
  */
 export const search =
   ({ localNames, ...request }) =>

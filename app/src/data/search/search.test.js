@@ -22,7 +22,7 @@ beforeEach(async () => {
   app = await launchApp();
 });
 
-async function find(query, origin = null) {
+async function find(query, origin = [10.3, 47.7]) {
   const localNames = await app.store.dispatch(readLocalNames());
   return (await app.store.dispatch(search({ query, origin, localNames }))).results;
 }

@@ -7,7 +7,6 @@ import { rankNames } from './rankNames.js';
 const NEAR_REGION_COUNT = 4;
 
 function nearestFirst(regions, origin) {
-  if (!origin) return regions;
   const awayM = region => distanceM(origin, region.centre);
   return [...regions].sort((one, other) => awayM(one) - awayM(other));
 }

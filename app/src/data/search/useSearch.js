@@ -1,7 +1,8 @@
+import { bboxCentre } from '@radblatt/shared/geo/bbox.js';
 import { MIN_SEARCH_CHARS } from '@radblatt/shared/limits.js';
 import { useCallback, useEffect, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
-import { selectLastView } from '../map/mapSlice.js';
+import { selectStartView } from '../map/useStartView.js';
 import { selectPosition } from '../position/positionSlice.js';
 import { useIsOnline } from '../system/useIsOnline.js';
 import { useLoaded } from '../useLoaded.js';
@@ -11,7 +12,11 @@ import { search } from './search.js';
 const DEBOUNCE_MS = 300;
 const NOTHING = { results: [], isOffline: false };
 
-const selectOrigin = state => selectPosition(state) ?? selectLastView(state)?.position ?? null;
+/** Distances are from the rider or, without a position, from the middle of the map. */
+function selectOrigin(state) {
+  const { position, bbox } = selectStartView(state);
+  return selectPosition(state) ?? position ?? bboxCentre(bbox);
+}
 
 function useLocalNames(isPointsOnly) {
   const dispatch = useDispatch();
