@@ -36,5 +36,8 @@ export async function findTappedTours(database, tap) {
     const offM = distanceToLinesM(position, await readOutline(database, tourId));
     if (offM <= reachM) hits.push({ offM, tour: await findTour(database, tourId) });
   }
-  return hits.sort((one, other) => one.offM - other.offM).map(hit => hit.tour);
+  return hits
+    .sort((one, other) => one.offM - other.offM)
+    .map(hit => hit.tour)
+    .filter(tour => isTourAvailable(tour, usableRegionIds));
 }

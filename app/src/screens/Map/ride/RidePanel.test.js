@@ -1,7 +1,8 @@
 import { at, lineThrough } from '@radblatt/shared/touring/test/tracks.js';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../test/renderApp.js';
 import { EAST_STAGE, launchWithTour, passThrough } from '../../../../test/touring.js';
+import { press } from '../../../../test/tours.js';
 import { beginRide } from '../../../data/companion/rideThunks.js';
 
 async function rideThrough(positions, stage = EAST_STAGE) {
@@ -38,6 +39,6 @@ test('off the line, a notice gives the distance back', async () => {
 
 test('at the end, Done closes the ride', async () => {
   await rideThrough([at(29_990)]);
-  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  await press('Done');
   expect(screen.queryByText('You have arrived')).toBeNull();
 });
