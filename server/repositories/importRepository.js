@@ -1,16 +1,11 @@
-const UNDEFINED_TABLE = '42P01';
+import { queryGeodata } from '../database/queryGeodata.js';
 
 export function createImportRepository(pool) {
   return {
     /** The id of the live geodata, or null before the first import. */
     async readImportId() {
-      try {
-        const { rows } = await pool.query('SELECT id FROM geo.import');
-        return rows[0].id;
-      } catch (error) {
-        if (error.code === UNDEFINED_TABLE) return null;
-        throw error;
-      }
+      const [row] = await queryGeodata(pool, 'SELECT id FROM geo.import');
+      return row?.id ?? null;
     },
   };
 }

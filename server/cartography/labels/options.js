@@ -19,7 +19,7 @@ const COMPASS = [
   [-0.75, -0.9],
 ];
 
-export const CURVE_STEP_DP = 6;
+const CURVE_STEP_DP = 6;
 const MIN_STRAIGHTNESS = 0.975;
 
 export function optionAt(point, size, mark, cost = 0) {

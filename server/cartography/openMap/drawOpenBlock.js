@@ -24,13 +24,19 @@ async function encodeTile(pixels, block, tile) {
   return { tile, png };
 }
 
-/** The tiles of a block of the open map, each `{tile, png}`. */
-export async function drawOpenBlock({ databaseUrl, block }) {
+async function drawPixels({ databaseUrl, block }) {
   const { z } = block;
   if (!mapsByZoom.has(z)) {
     mapsByZoom.set(z, await loadMap(withPostgisSources(openMapLayers(z), databaseUrl)));
   }
   const pixels = blankPaper(BLOCK_PX, BLOCK_PX);
   await mapsByZoom.get(z).drawOnto(pixels, blockBox({ ...block, size: BLOCK_TILES }), z);
-  return Promise.all(tilesOf(block).map(tile => encodeTile(pixels, block, tile)));
+  return pixels;
+}
+
+/** The tiles of a block of the open map, each `{tile, png}`. A job is `{databaseUrl, block}`. */
+export async function drawOpenBlock(job) {
+  // Mapnik learns that the database has restarted only by failing once on the old connection.
+  const pixels = await drawPixels(job).catch(() => drawPixels(job));
+  return Promise.all(tilesOf(job.block).map(tile => encodeTile(pixels, job.block, tile)));
 }

@@ -15,11 +15,9 @@ export function startOpenMapWorkers({ databaseUrl, logger }) {
     idleTimeout: IDLE_MS,
   });
   workers.on('error', err => logger.warn({ err }, 'Lost a process that draws the open map'));
-  const draw = block => workers.run({ databaseUrl, block });
 
   return {
-    // Mapnik learns that the database has restarted only by failing once on the old connection.
-    drawBlock: block => draw(block).catch(() => draw(block)),
+    drawBlock: block => workers.run({ databaseUrl, block }),
     stop: () => workers.destroy(),
   };
 }
