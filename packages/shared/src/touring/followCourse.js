@@ -13,9 +13,9 @@ const MIN_MOVE_M = 10;
 const MAX_MOVE_M = 150;
 
 /**
- * A rider's progress along a course. `status` is approaching (not yet on the line), onLine,
- * offLine, or arrived (gone on from its end). `wayBack` is the nearest pass while there is a line
- * to get to.
+ * A rider's progress along a course. `status` is approaching (not yet on the line, or in one of its
+ * gaps), onLine, offLine, or arrived (gone on from its end). `wayBack` is the pass to head for while
+ * there is a line to get to.
  */
 export function startProgress(alongM = 0) {
   return {
@@ -46,29 +46,40 @@ function placeOnLine(progress, passes, position, course) {
 const withSurprise = progress => ({ ...progress, surprisingFixes: progress.surprisingFixes + 1 });
 const isBelieved = progress => progress.surprisingFixes + 1 >= FIXES_TO_BELIEVE;
 
-function advanceOnLine(progress, position, { course, index, outlookAt }) {
+/** Where the line breaks off, as at a ferry, the way leads on to where it resumes. Otherwise null. */
+function wayAcrossGap({ alongM }, position, { track, distancesM }) {
+  const resumesAt = track.segmentStarts.findLast(
+    start => start > 0 && Math.abs(distancesM[start] - alongM) <= RETURNING_M,
+  );
+  if (resumesAt === undefined) return null;
+  return { alongM: distancesM[resumesAt], offM: distanceM(position, track.geometry[resumesAt]) };
+}
+
+function awayFromLine(progress, position, { course, index, outlookAt }) {
+  const away = (status, wayBack) => ({ ...progress, status, wayBack, surprisingFixes: 0 });
+  if (outlookAt(progress.alongM).hasArrived) return away('arrived', null);
+  const wayAcross = wayAcrossGap(progress, position, course);
+  if (wayAcross) return away('approaching', wayAcross);
+  const status = progress.status === 'approaching' ? 'approaching' : 'offLine';
+  return away(status, index.nearestPass(position));
+}
+
+function advanceOnLine(progress, position, guide) {
+  const { course, index } = guide;
   const passes = index.passesNear(position, LEAVING_M);
   const movedM = distanceM(progress.matchedPosition, position);
   const isSurprising = passes.length === 0 || movedM > MAX_MOVE_M;
   if (isSurprising && !isBelieved(progress)) return withSurprise(progress);
 
-  if (passes.length === 0 && outlookAt(progress.alongM).hasArrived) {
-    return { ...progress, status: 'arrived', surprisingFixes: 0 };
-  }
-  if (passes.length === 0) {
-    const wayBack = index.nearestPass(position);
-    return { ...progress, status: 'offLine', wayBack, surprisingFixes: 0 };
-  }
+  if (passes.length === 0) return awayFromLine(progress, position, guide);
   if (movedM >= MIN_MOVE_M) return placeOnLine(progress, passes, position, course);
   return progress.surprisingFixes === 0 ? progress : { ...progress, surprisingFixes: 0 };
 }
 
-function advanceOffLine(progress, position, { course, index }) {
+function advanceOffLine(progress, position, guide) {
+  const { course, index } = guide;
   const passes = index.passesNear(position, RETURNING_M);
-  if (passes.length === 0) {
-    const wayBack = progress.status === 'arrived' ? null : index.nearestPass(position);
-    return { ...progress, wayBack, surprisingFixes: 0 };
-  }
+  if (passes.length === 0) return awayFromLine(progress, position, guide);
   if (progress.status !== 'approaching' && !isBelieved(progress)) return withSurprise(progress);
   return placeOnLine(progress, index.passesNear(position, LEAVING_M), position, course);
 }

@@ -144,6 +144,14 @@ describe('leaving the line', () => {
     expect(endOf(STRAIGHT, positions)).toMatchObject({ status: 'arrived', wayBack: null });
   });
 
+  test('crossing a gap is not leaving, and leads on to where the line resumes', () => {
+    const track = withGaps(trackThrough([0, 0], [1000, 0]), trackThrough([3000, 0], [4000, 0]));
+    expect(endOf(track, path([0, 0], [1500, 0]))).toMatchObject({
+      status: 'approaching',
+      wayBack: { offM: about(1500) },
+    });
+  });
+
   test('an inaccurate fix changes nothing', () => {
     const progress = endOf(STRAIGHT, FIRST_KM);
     const fix = { position: at(1100), accuracyM: 31 };
