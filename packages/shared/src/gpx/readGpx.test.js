@@ -144,3 +144,8 @@ describe('texts', () => {
     ]);
   });
 });
+
+test('a description of megabytes is clipped before it is parsed', async () => {
+  const { description } = await read(`<desc>${'long '.repeat(3_800_000)}</desc>${trackText()}`);
+  expect(description.length).toBeCloseTo(100_000, -2);
+});

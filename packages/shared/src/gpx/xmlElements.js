@@ -17,10 +17,20 @@ const parser = new XMLParser({
   entityDecoder: new EntityDecoder({ onInputEntity: () => ENTITY_ACTION.BLOCK }),
 });
 
+// The parser builds a text one character at a time, at some 40 bytes each. No field keeps this much.
+const MAX_TEXT_CHARS = 100_000;
+
+function clipLongTexts(xml) {
+  if (xml.length <= MAX_TEXT_CHARS) return xml;
+  const clip = piece =>
+    piece.includes('>', MAX_TEXT_CHARS) ? piece : piece.slice(0, MAX_TEXT_CHARS);
+  return xml.split('<').map(clip).join('<');
+}
+
 /** The nodes at the top of an XML document. */
 export function parseXml(text) {
   try {
-    return parser.parse(text);
+    return parser.parse(clipLongTexts(text));
   } catch (error) {
     throw new GpxRefusal('damaged', { cause: error });
   }
