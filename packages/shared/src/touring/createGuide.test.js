@@ -51,3 +51,13 @@ test('without heights the climb to go is unknown', () => {
 test('the last few metres count as arrived', () => {
   expect(outlook(HILL, 4980).hasArrived).toBe(true);
 });
+
+test('a rail trail’s long, gentle rise is a climb', () => {
+  const track = trackThrough([0, 0, 700], [10_000, 0, 880]);
+  expect(outlook(track, 0).nextClimb.lengthM).toEqual(about(10_000, 100));
+});
+
+test('a ramp after a gentle rise keeps its own gradient', () => {
+  const track = trackThrough([0, 0, 700], [5000, 0, 790], [6000, 0, 890]);
+  expect(outlook(track, 5100).nextClimb.gradient).toBeCloseTo(0.1, 1);
+});
