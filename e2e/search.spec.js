@@ -34,3 +34,14 @@ test('offline, the places of a downloaded region are found', async ({ phone, pag
   await page.getByRole('button', { name: /^Sattelbach Village/ }).click();
   await expectMapAt(phone, 'Sattelbach');
 });
+
+test('on a tablet, the results are also pins on the map beside them', async ({ phone, page }) => {
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await phone.launch();
+  await phone.button('Search places').click();
+  await page.getByRole('textbox').fill('Sattelbach');
+
+  await expect
+    .poll(() => phone.controls.map.pins())
+    .toContainEqual(expect.objectContaining({ label: 'Sattelbach' }));
+});

@@ -71,7 +71,7 @@ test.describe('offline, a signposted route', () => {
 
     await expect(async () => {
       const pins = await phone.controls.map.pins();
-      const [mark, end] = ['Marked spot', 'End'].map(label =>
+      const [mark, end] = ['Marked spot', 'Finish'].map(label =>
         pins.find(pin => pin.label === label),
       );
       expect(distanceM(mark.position, end.position)).toBeLessThan(1);

@@ -32,7 +32,7 @@ export function Sheet({ eyebrow, title, onClose, actions, children }) {
             </AppText>
           </View>
         )}
-        <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+        <AppText role="heading" variant="heading" numberOfLines={5} style={styles.title}>
           {title}
         </AppText>
       </View>

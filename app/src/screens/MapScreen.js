@@ -21,7 +21,6 @@ import { UnderwayPanel } from './Map/UnderwayPanel.js';
 
 export function MapScreen() {
   const cameraProps = useHomeCamera();
-  const padding = useControlsPadding();
   const [{ headingUp }] = useSettings();
   const isRiding = useIsRiding();
   const hasRecording = useHasRecording();
@@ -29,6 +28,7 @@ export function MapScreen() {
   const selection = useMapSelection();
 
   const isUnderway = isRiding || hasRecording;
+  const padding = useControlsPadding({ hasChipAndActions: !isUnderway });
 
   function handlePress(position) {
     unmarkPlace();

@@ -4,11 +4,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BackButton } from '../components/BackButton.js';
+import { ListBesideMap } from '../components/ListBesideMap.js';
 import { Notice } from '../components/Notice.js';
 import { Screen } from '../components/Screen.js';
 import { SearchField } from '../components/SearchField.js';
 import { useSearch } from '../data/search/useSearch.js';
 import { spacing } from '../theme/index.js';
+import { SearchMap } from './Search/SearchMap.js';
 import { SearchResults } from './Search/SearchResults.js';
 import { useChooseResult } from './Search/useChooseResult.js';
 
@@ -22,34 +24,36 @@ export function SearchScreen({ route }) {
   const chooseResult = useChooseResult(purpose);
 
   return (
-    <Screen>
-      <View style={styles.bar}>
-        <BackButton />
-        <SearchField
-          label={t(`search.field.${purpose}`)}
-          value={text}
-          maxLength={MAX_QUERY_CHARS}
-          autoFocus
-          onChangeText={setText}
-          style={styles.field}
-        />
-      </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.results}
-      >
-        {search.isOffline && (
-          <Notice
-            icon={WifiOff}
-            title={t('search.offline')}
-            message={t('search.offlineScope')}
-            style={styles.notice}
+    <ListBesideMap map={<SearchMap results={search.results} onChoose={chooseResult} />}>
+      <Screen>
+        <View style={styles.bar}>
+          <BackButton />
+          <SearchField
+            label={t(`search.field.${purpose}`)}
+            value={text}
+            maxLength={MAX_QUERY_CHARS}
+            autoFocus
+            onChangeText={setText}
+            style={styles.field}
           />
-        )}
-        <SearchResults query={text.trim()} search={search} onChoose={chooseResult} />
-      </ScrollView>
-    </Screen>
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.results}
+        >
+          {search.isOffline && (
+            <Notice
+              icon={WifiOff}
+              title={t('search.offline')}
+              message={t('search.offlineScope')}
+              style={styles.notice}
+            />
+          )}
+          <SearchResults query={text.trim()} search={search} onChoose={chooseResult} />
+        </ScrollView>
+      </Screen>
+    </ListBesideMap>
   );
 }
 

@@ -55,7 +55,7 @@ test('without heights, the chart says why it is missing', async () => {
 test('the map marks the start and the end', async () => {
   const app = await openOwnTour();
   expect(distanceM(pinNamed(app, 'Start').position, at(0))).toBeLessThan(1);
-  expect(distanceM(pinNamed(app, 'End').position, at(10_000))).toBeLessThan(1);
+  expect(distanceM(pinNamed(app, 'Finish').position, at(10_000))).toBeLessThan(1);
 });
 
 test('a tap a quarter along the chart marks that spot on the map', async () => {
@@ -99,7 +99,7 @@ test('a line that was changed is shown anew', async () => {
   const app = await openOwnTour();
   await act(() => storeTour(app, { track: trackThrough([0, 0], [2000, 0]) }));
   await screen.findByLabelText('Length: 2.0 km');
-  expect(distanceM(pinNamed(app, 'End').position, at(2000))).toBeLessThan(1);
+  expect(distanceM(pinNamed(app, 'Finish').position, at(2000))).toBeLessThan(1);
 });
 
 test('turned round, a tour climbs what it descended', async () => {

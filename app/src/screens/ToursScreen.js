@@ -1,12 +1,10 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ListBesideMap } from '../components/ListBesideMap.js';
 import { PillButton } from '../components/PillButton.js';
 import { Screen } from '../components/Screen.js';
-import { useIsWide } from '../components/useIsWide.js';
 import { useChooseFile } from '../data/tours/useChooseFile.js';
-import { sizes } from '../theme/index.js';
 import { TourList } from './Tours/TourList.js';
 import { ToursMap } from './Tours/ToursMap.js';
 import { TourTabs } from './Tours/TourTabs.js';
@@ -14,7 +12,6 @@ import { useTourListing } from './Tours/useTourListing.js';
 
 export function ToursScreen({ navigation }) {
   const { t } = useTranslation();
-  const isWide = useIsWide();
   const [type, setType] = useState('expert');
   const listing = useTourListing(type);
 
@@ -40,20 +37,11 @@ export function ToursScreen({ navigation }) {
   );
 
   return (
-    <View style={styles.screen}>
-      <View style={isWide ? styles.column : styles.fill}>
-        <Screen title={t('tours.title')} actions={importButton}>
-          <TourTabs type={type} onChange={setType} />
-          <TourList type={type} listing={listing} onOpen={openTour} onImport={importFile} />
-        </Screen>
-      </View>
-      {isWide && <ToursMap tours={listing.tours} onOpen={openTour} />}
-    </View>
+    <ListBesideMap map={<ToursMap tours={listing.tours} onOpen={openTour} />}>
+      <Screen title={t('tours.title')} actions={importButton}>
+        <TourTabs type={type} onChange={setType} />
+        <TourList type={type} listing={listing} onOpen={openTour} onImport={importFile} />
+      </Screen>
+    </ListBesideMap>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1, flexDirection: 'row' },
-  fill: { flex: 1 },
-  column: { width: sizes.sideColumn },
-});

@@ -1,5 +1,5 @@
 /** Tours that are not the shown one lie on the map like highlighter, so the ways stay readable. */
-export const tourTint = 'rgba(39, 77, 211, 0.34)';
+export const tourTint = 'rgba(39, 77, 211, 0.2)';
 
 /** Each is dark enough for a white icon. */
 export const highlightColors = {

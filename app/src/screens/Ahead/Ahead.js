@@ -9,12 +9,14 @@ import { STOP_ICONS } from '../../components/companion/stopIcons.js';
 import { CycleMap } from '../../components/map/CycleMap.js';
 import { MapWithPanel } from '../../components/MapWithPanel.js';
 import { TourLine } from '../../components/tour/TourLine.js';
+import { useScreenInsets } from '../../components/useScreenInsets.js';
 import { trackOfStage } from '../../data/companion/trackOfStage.js';
 import { PositionDot } from '../Map/position/PositionDot.js';
 import { AheadPanel } from './AheadPanel.js';
 
 export function Ahead({ stage, tour, tourTrack }) {
   const { t } = useTranslation();
+  const { top } = useScreenInsets();
   const camera = useRef(null);
   const [shownPlace, setShownPlace] = useState(null);
   const course = useMemo(() => createCourse(trackOfStage(tourTrack, stage)), [tourTrack, stage]);
@@ -32,7 +34,7 @@ export function Ahead({ stage, tour, tourTrack }) {
       isPanelScrolling={false}
       overlay={<BackButton kind="floating" />}
       map={
-        <CycleMap ref={camera} initialView={initialView}>
+        <CycleMap ref={camera} initialView={initialView} padding={{ top }}>
           <TourLine track={course.track} />
           <PositionDot />
           {shownPlace && (

@@ -8,9 +8,11 @@ import { mapColors } from '../../theme/mapColors.js';
 const MAX_BAR_WIDTH = 420;
 
 /** What the controls cover of the map, as its `padding`. */
-export function useControlsPadding() {
+export function useControlsPadding({ hasChipAndActions = false } = {}) {
   const insets = useScreenInsets();
-  return { top: insets.top + spacing.md + sizes.target };
+  const top = insets.top + spacing.md + sizes.target;
+  if (!hasChipAndActions) return { top };
+  return { top: top + spacing.sm + sizes.target, bottom: MAP_FOOT_DP + sizes.button };
 }
 
 /** Lays out what floats over a map: a bar with notices under it, buttons down the right, actions. */
