@@ -30,7 +30,6 @@ export function HomeControls({ isUnderway }) {
 
   return (
     <MapControls
-      isCramped={isUnderway}
       bar={!isUnderway && <SearchPill {...search} />}
       notices={
         <>

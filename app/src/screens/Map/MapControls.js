@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePanelOverlap } from '../../components/MapWithPanel.js';
 import { MAP_FOOT_DP } from '../../components/map/MapFoot.js';
@@ -6,6 +7,8 @@ import { sizes, spacing } from '../../theme/index.js';
 import { mapColors } from '../../theme/mapColors.js';
 
 const MAX_BAR_WIDTH = 420;
+// Three buttons with the actions under them. On a lower map the actions move aside.
+const STACKED_HEIGHT = 3 * (sizes.target + spacing.sm) + sizes.button + spacing.xl;
 
 /** What the controls cover of the map, as its `padding`. */
 export function useControlsPadding({ hasChipAndActions = false } = {}) {
@@ -16,7 +19,8 @@ export function useControlsPadding({ hasChipAndActions = false } = {}) {
 }
 
 /** Lays out what floats over a map: a bar with notices under it, buttons down the right, actions. */
-export function MapControls({ bar, notices, buttons, actions, isCramped = false }) {
+export function MapControls({ bar, notices, buttons, actions }) {
+  const [isCramped, setIsCramped] = useState(false);
   const insets = useScreenInsets();
   const bottom = usePanelOverlap() + MAP_FOOT_DP;
   const statusBarFrame = {
@@ -27,7 +31,10 @@ export function MapControls({ bar, notices, buttons, actions, isCramped = false 
   };
 
   return (
-    <View style={[styles.frame, { ...insets, bottom }]}>
+    <View
+      style={[styles.frame, { ...insets, bottom }]}
+      onLayout={({ nativeEvent }) => setIsCramped(nativeEvent.layout.height < STACKED_HEIGHT)}
+    >
       <View style={[styles.statusBarBacking, statusBarFrame]} />
       <View style={styles.columns}>
         <View style={styles.wideColumn}>
