@@ -58,7 +58,7 @@ async function readTrack(tour, region) {
 
 function toCatalogueEntry({ regionId, slug, name, description, stops, isRidden = !stops }, track) {
   const describeIn = language =>
-    isRidden ? description[language] : `${description[language]}\n\n${NOT_RIDDEN_NOTE[language]}`;
+    isRidden ? description[language] : `${NOT_RIDDEN_NOTE[language]} ${description[language]}`;
 
   return {
     id: `${regionId}-expert-${slug}`,

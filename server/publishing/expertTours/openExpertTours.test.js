@@ -79,8 +79,8 @@ describe('a tour from stops', () => {
 
   it('tells the rider that nobody has ridden it', async () => {
     expect((await publishTour({ stops })).descriptions).toEqual({
-      de: 'Zum Baden.\n\nDiese Tour wurde aus Kartendaten geplant und noch nicht abgefahren.',
-      en: 'For a swim.\n\nThis tour was planned from map data and has not yet been ridden.',
+      de: 'Diese Tour wurde aus Kartendaten geplant und noch nicht abgefahren. Zum Baden.',
+      en: 'This tour was planned from map data and has not yet been ridden. For a swim.',
     });
   });
 
